@@ -57,7 +57,9 @@ export function containsTerm(normalizedText: string, term: SearchTerm): boolean 
 
 function listSpellings(normalizedText: string): SearchTerm {
   const standardText = normalizedText.split(' ').map(standardizeSpelling).join(' ');
-  const spellings = [normalizedText, standardText]
+  // A variant spelling matches only at a word start: «هرون» also occurs inside «يظهرون».
+  const typedText = standardText === normalizedText ? normalizedText : ` ${normalizedText}`;
+  const spellings = [typedText, standardText]
     .flatMap((text) => [text, contractDefiniteArticle(text)])
     .flatMap((text) => [text, joinVocativeParticles(text), splitVocativeParticles(text)]);
   const distinctSpellings = [...new Set(spellings)];
