@@ -4,6 +4,7 @@ export const commonStrings = {
   appName: 'منجلية',
   back: 'رجوع',
   close: 'إغلاق',
+  closeSheet: 'إخفاء النافذة',
   cancel: 'إلغاء',
   save: 'حفظ',
   delete: 'حذف',
