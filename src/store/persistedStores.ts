@@ -1,13 +1,26 @@
 import { annotationsStore, noteDraftsStore } from './annotations';
 import { biblePositionStore } from './biblePosition';
 import type { PersistedStore } from './persistence/database';
+import { GAMES_STORES } from './games/stores';
+import { HYMNS_STORES } from './hymns/stores';
+import { LITURGY_STORES } from './liturgy/stores';
+import { MEDIA_STORES } from './media/stores';
+import { NETWORK_STORES } from './network/stores';
+import { PLAN_STORES } from './plan/stores';
+import { REMINDERS_STORES } from './reminders/stores';
 import { settingsStore } from './settings';
 
 /** Every store that is loaded at launch. Those with `isBackedUp` make up the backup. */
 export const PERSISTED_STORES: PersistedStore[] = [
-  // Alphabetical order.
   annotationsStore,
   biblePositionStore,
   noteDraftsStore,
   settingsStore,
+  ...GAMES_STORES,
+  ...HYMNS_STORES,
+  ...LITURGY_STORES,
+  ...MEDIA_STORES,
+  ...NETWORK_STORES,
+  ...PLAN_STORES,
+  ...REMINDERS_STORES,
 ];

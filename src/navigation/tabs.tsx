@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BibleScreen } from '@/screens/bible/BibleScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MoreScreen } from '@/screens/home/MoreScreen';
+import { TabBar } from './TabBar';
+
+export const tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: { screen: HomeScreen, linking: '' },
+    Bible: { screen: BibleScreen, linking: 'bible' },
+    More: { screen: MoreScreen, linking: 'more' },
+  },
+});

@@ -1,0 +1,3 @@
+import type { PackReader } from '../packReader';
+
+export type MediaServices = { packReader: PackReader };

@@ -1,0 +1,5 @@
+import type { NetworkServices } from '../../network';
+
+export function createNativeNetworkServices(): NetworkServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../../reminders';
+
+export function createNativeReminderServices(): ReminderServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { PersistedStore } from '../persistence/database';
+
+export const HYMNS_STORES: PersistedStore[] = [];

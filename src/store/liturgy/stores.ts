@@ -1,0 +1,3 @@
+import type { PersistedStore } from '../persistence/database';
+
+export const LITURGY_STORES: PersistedStore[] = [];

@@ -1,0 +1,3 @@
+import type { PersistedStore } from '../persistence/database';
+
+export const MEDIA_STORES: PersistedStore[] = [];
