@@ -8,7 +8,7 @@ import {
 import { Theme, useThemeName } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type Key, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '@/constants/layout';
@@ -22,6 +22,8 @@ type SheetProps = {
   onClose(): void;
   /** Keeps one height while the content changes, as in a filtered list. */
   isFullHeight?: boolean;
+  /** A change scrolls the sheet back to its top. */
+  scrollKey?: Key | null;
   children: ReactNode;
 };
 
@@ -29,7 +31,7 @@ type SheetProps = {
  * A bottom sheet that is open while it is mounted. It scrolls, and Android's Back closes it.
  * Its children render in a portal, so `useRoute` and `useFocusEffect` are not available to them.
  */
-export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, isFullHeight, scrollKey, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const themeName = useThemeName();
   const colors = useThemeColors();
@@ -67,7 +69,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: colors.card }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView key={scrollKey} keyboardShouldPersistTaps="handled">
         <Theme name={themeName}>
           <YStack
             role="dialog"

@@ -44,6 +44,10 @@ export function getPassageBounds(passage: Passage): PassageBounds {
   return { book, chapter, verse: verse ?? 1, endChapter, endVerse };
 }
 
+export function getFirstVerse({ book, chapter, verse = 1 }: Passage): VerseLocation {
+  return { book, chapter, verse };
+}
+
 export function isValidPassage(passage: Passage): boolean {
   const { book, chapter, verse, endChapter, endVerse } = getPassageBounds(passage);
   const startExists = verse >= 1 && verse <= getVerseCount(book, chapter);
