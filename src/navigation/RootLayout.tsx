@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { PassagePreviewHost } from '@/components/bible/PassagePreviewHost';
 import { ToastHost } from '@/components/layout/ToastHost';
 import { MediaProvider } from '@/providers/MediaProvider';
 import { NetworkProvider } from '@/providers/NetworkProvider';
@@ -17,7 +18,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
     <NetworkProvider>
       <MediaProvider>
         <RemindersProvider>
-          <BottomSheetModalProvider>{hasCompletedOnboarding ? children : <OnboardingScreen />}</BottomSheetModalProvider>
+          <BottomSheetModalProvider>{hasCompletedOnboarding ? children : <OnboardingScreen />}<PassagePreviewHost /></BottomSheetModalProvider>
           <ToastHost />
         </RemindersProvider>
       </MediaProvider>
