@@ -1,0 +1,4 @@
+export const homeStrings = {
+  tabs: { home: 'اليوم', bible: 'الكتاب', church: 'الكنيسة', prayer: 'الصلاة', more: 'المزيد' },
+  sections: 'الأقسام',
+};
