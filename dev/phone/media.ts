@@ -1,0 +1,7 @@
+import type { MediaServices } from '@/services/media';
+import { createNativeMediaServices } from '@/services/native/media';
+import type { DevAddress } from '../address';
+
+export function createPhoneMediaServices(address: DevAddress): MediaServices {
+  return createNativeMediaServices();
+}

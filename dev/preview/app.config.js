@@ -1,0 +1,10 @@
+const { expo } = require('../../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  experiments: expo.experiments,
+  platforms: ['web'],
+  web: { lang: 'ar', output: 'single', favicon: '../../assets/images/icon.png' },
+};

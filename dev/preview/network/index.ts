@@ -1,0 +1,6 @@
+import type { NetworkServices } from '@/services/network';
+import type { DevAddress } from '../../address';
+
+export function createPreviewNetworkServices(address: DevAddress): NetworkServices {
+  return {};
+}
