@@ -9,6 +9,7 @@ import { bibleStrings } from '@/constants/strings/bible';
 import { commonStrings } from '@/constants/strings/common';
 import { getBookName, getTestament } from '@/lib/bible/books';
 import type { VerseSearchFilters } from '@/repository/verseSearch';
+import { BookList } from './BookList';
 
 type SearchFiltersProps = { filters: VerseSearchFilters; onChange(filters: VerseSearchFilters): void };
 

@@ -8,7 +8,7 @@ type SegmentedControlProps<T extends string> = {
   /** The label of each value, in display order. */
   labels: Record<T, string>;
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 };
 
 export function SegmentedControl<T extends string>({ labels, value, onChange }: SegmentedControlProps<T>): ReactElement {
