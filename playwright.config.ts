@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { E2E_ADDRESS } from './dev/environment';
 
 const baseURL = `http://${E2E_ADDRESS.host}:${E2E_ADDRESS.ports.app}`;
-const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+const executablePath =
+  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',

@@ -11,7 +11,10 @@ function parsePackName(text: string): PackName {
 }
 
 runCommand(async () => {
-  const { values, positionals } = parseArgs({ options: { release: { type: 'boolean' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { release: { type: 'boolean' } },
+    allowPositionals: true,
+  });
   const unavailablePackNames = await buildPacks({
     outputDirectory: PACKS_DIRECTORY,
     packNames: positionals.length > 0 ? positionals.map(parsePackName) : undefined,

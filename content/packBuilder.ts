@@ -49,7 +49,9 @@ function getImporterPath(packName: PackName): string {
 }
 
 async function loadImporter(packName: PackName): Promise<PackImporter> {
-  const importerModule: { importer: PackImporter } = await import(pathToFileURL(getImporterPath(packName)).href);
+  const importerModule: { importer: PackImporter } = await import(
+    pathToFileURL(getImporterPath(packName)).href
+  );
   return importerModule.importer;
 }
 
@@ -80,7 +82,9 @@ async function updatePack(packName: PackName, outputDirectory: string): Promise<
     },
   });
   writePack(outputDirectory, packName, content, fingerprint);
-  console.log(`${packName}: built ${content.recordCount} records in ${Object.keys(content.files).length} files`);
+  console.log(
+    `${packName}: built ${content.recordCount} records in ${Object.keys(content.files).length} files`,
+  );
   return fingerprint;
 }
 

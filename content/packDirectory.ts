@@ -37,7 +37,12 @@ export function isPackUpToDate(directory: string, packName: PackName, fingerprin
   return hasAllFiles && readFileSync(fingerprintPath, 'utf8') === fingerprint;
 }
 
-export function writePack(directory: string, packName: PackName, content: PackContent, fingerprint: string): void {
+export function writePack(
+  directory: string,
+  packName: PackName,
+  content: PackContent,
+  fingerprint: string,
+): void {
   const packDirectory = path.join(directory, packName);
   rmSync(packDirectory, { recursive: true, force: true });
   mkdirSync(packDirectory, { recursive: true });
@@ -46,7 +51,11 @@ export function writePack(directory: string, packName: PackName, content: PackCo
     const filePath = getPackFilePath(packName, fileName);
     const bytes = Buffer.from(JSON.stringify(value));
     writeFileSync(path.join(directory, filePath), bytes);
-    return { path: filePath, sizeBytes: bytes.length, sha256: createHash('sha256').update(bytes).digest('hex') };
+    return {
+      path: filePath,
+      sizeBytes: bytes.length,
+      sha256: createHash('sha256').update(bytes).digest('hex'),
+    };
   });
   const entry: PackEntry = packEntrySchema.parse({
     version: packVersions[packName],

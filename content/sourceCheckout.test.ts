@@ -27,7 +27,11 @@ function commitFiles(repositoryDirectory, text) {
 beforeEach(() => {
   rootDirectory = mkdtempSync(path.join(tmpdir(), 'source-checkout-'));
   const repositoryDirectory = path.join(rootDirectory, 'owner', 'texts');
-  source = { repository: 'owner/texts', commit: commitFiles(repositoryDirectory, 'pinned'), paths: ['used.txt'] };
+  source = {
+    repository: 'owner/texts',
+    commit: commitFiles(repositoryDirectory, 'pinned'),
+    paths: ['used.txt'],
+  };
   commitFiles(repositoryDirectory, 'later');
   locations = {
     mirrorDirectory: path.join(rootDirectory, 'mirror'),

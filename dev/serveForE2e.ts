@@ -11,5 +11,7 @@ const backendStarters = process.env.E2E_SKIP_BACKEND ? [] : BACKEND_STARTERS;
 
 // The preview starts last, because Playwright begins when its port answers.
 runCommand(() =>
-  runWithServers(E2E_ADDRESS, [startAssetServer, ...backendStarters, startExportedPreview], (signal) => once(signal, 'abort')),
+  runWithServers(E2E_ADDRESS, [startAssetServer, ...backendStarters, startExportedPreview], (signal) =>
+    once(signal, 'abort'),
+  ),
 );

@@ -17,8 +17,10 @@ const EXPO_ARGUMENTS = {
 
 function findLocalNetworkHost(): string {
   const interfaces = Object.values(networkInterfaces()).flat();
-  const host = process.env.DEV_HOST ?? interfaces.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
-  if (!host) throw new Error('No local network address was found. Set DEV_HOST to the IPv4 address of this computer.');
+  const host =
+    process.env.DEV_HOST ?? interfaces.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
+  if (!host)
+    throw new Error('No local network address was found. Set DEV_HOST to the IPv4 address of this computer.');
   return host;
 }
 
@@ -29,19 +31,23 @@ runCommand(async () => {
 
   await runWithServers(address, [startAssetServer, ...BACKEND_STARTERS], (signal) => {
     if (target === 'preview') console.log(`Preview: http://${address.host}:${address.ports.app}`);
-    return runNodeProgram('expo/bin/cli', ['start', '--port', String(address.ports.app), ...EXPO_ARGUMENTS[target]], {
-      cwd: path.join(__dirname, target),
-      signal,
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        REACT_NATIVE_PACKAGER_HOSTNAME: address.host,
-        EXPO_PUBLIC_DEV_HOST: address.host,
-        EXPO_PUBLIC_DEV_BASE_PORT: String(BASE_PORT),
-        // Expo listens on "localhost", which must resolve to the same address as the other servers.
-        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+    return runNodeProgram(
+      'expo/bin/cli',
+      ['start', '--port', String(address.ports.app), ...EXPO_ARGUMENTS[target]],
+      {
+        cwd: path.join(__dirname, target),
+        signal,
+        env: {
+          ...process.env,
+          EXPO_OFFLINE: '1',
+          EXPO_UNSTABLE_HEADLESS: '1',
+          REACT_NATIVE_PACKAGER_HOSTNAME: address.host,
+          EXPO_PUBLIC_DEV_HOST: address.host,
+          EXPO_PUBLIC_DEV_BASE_PORT: String(BASE_PORT),
+          // Expo listens on "localhost", which must resolve to the same address as the other servers.
+          NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+        },
       },
-    });
+    );
   });
 });

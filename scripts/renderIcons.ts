@@ -19,5 +19,8 @@ runCommand(async () => {
 
   const croppedEmblem = emblem.extract(CROP_REGION);
   await croppedEmblem.clone().resize(96).toFile(getImagePath('notification.png'));
-  await croppedEmblem.resize(ICON_SIZE).flatten({ background: PALETTES.light.primary }).toFile(getImagePath('icon.png'));
+  await croppedEmblem
+    .resize(ICON_SIZE)
+    .flatten({ background: PALETTES.light.primary })
+    .toFile(getImagePath('icon.png'));
 });

@@ -3,5 +3,8 @@ import type { ImportContext } from '../packImporter';
 import { queryDatabase } from './sqlite';
 
 export function queryKatameros<Row>(context: ImportContext, sql: string): Promise<Row[]> {
-  return queryDatabase(path.join(context.getSourceDirectory('katameros'), 'Core', 'KatamerosDatabase.db'), sql);
+  return queryDatabase(
+    path.join(context.getSourceDirectory('katameros'), 'Core', 'KatamerosDatabase.db'),
+    sql,
+  );
 }

@@ -14,7 +14,12 @@ function readSourceVerses() {
       const [marker, number, ...words] = line.split(' ');
       if (marker === '\\c') chapter = Number(number);
       if (marker === '\\v') {
-        sourceVerses.push({ book: Number(fileName.slice(0, 2)), chapter, verse: Number(number), text: words.join(' ') });
+        sourceVerses.push({
+          book: Number(fileName.slice(0, 2)),
+          chapter,
+          verse: Number(number),
+          text: words.join(' '),
+        });
       }
     }
   }

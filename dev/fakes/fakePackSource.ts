@@ -1,4 +1,11 @@
-import { getPackFilePath, PACK_NAMES, PACK_SCHEMA_VERSIONS, type PackEntry, type PackManifest, type PackName } from '@/lib/packs/manifest';
+import {
+  getPackFilePath,
+  PACK_NAMES,
+  PACK_SCHEMA_VERSIONS,
+  type PackEntry,
+  type PackManifest,
+  type PackName,
+} from '@/lib/packs/manifest';
 import { createPackReader, type PackReader, type PackSource } from '@/services/packReader';
 
 /** The JSON value of each file, by pack name and file name. */

@@ -1,3 +1,9 @@
 const { expo } = require('../../app.json');
 
-module.exports = { name: expo.name, slug: expo.slug, scheme: expo.scheme, experiments: expo.experiments, platforms: expo.platforms };
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  experiments: expo.experiments,
+  platforms: expo.platforms,
+};

@@ -3,7 +3,12 @@ import type { ChapterPagerProps } from '@/services/chapterPager';
 
 const MIN_SWIPE_DISTANCE = 60;
 
-export function ChapterPager({ pageIndex, pageCount, onPageChange, renderPage }: ChapterPagerProps): ReactElement {
+export function ChapterPager({
+  pageIndex,
+  pageCount,
+  onPageChange,
+  renderPage,
+}: ChapterPagerProps): ReactElement {
   const startPoint = useRef({ clientX: 0, clientY: 0 });
 
   function handleTouchEnd({ changedTouches }: TouchEvent): void {

@@ -3,7 +3,11 @@ import { createServer, type RequestListener } from 'node:http';
 
 export type RunningServer = { stop(): Promise<void> };
 
-export async function startHttpServer(listener: RequestListener, host: string, port: number): Promise<RunningServer> {
+export async function startHttpServer(
+  listener: RequestListener,
+  host: string,
+  port: number,
+): Promise<RunningServer> {
   const server = createServer(listener).listen(port, host);
   await once(server, 'listening');
   return {

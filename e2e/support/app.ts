@@ -15,14 +15,17 @@ export async function seedStorage(page, entries) {
 
 /** Opens a deep link as a user who has completed onboarding. */
 export async function openApp(page, path = '/', settings = {}) {
-  await seedStorage(page, { 'settings/value': { ...DEFAULT_SETTINGS, hasCompletedOnboarding: true, ...settings } });
+  await seedStorage(page, {
+    'settings/value': { ...DEFAULT_SETTINGS, hasCompletedOnboarding: true, ...settings },
+  });
   await page.goto(path);
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
 
 /** Airplane mode. The bundle and the packs stay reachable, because on a phone they are inside the app. */
 export async function setAirplaneMode(page, isEnabled = true) {
-  const isInsideApp = (url) => Number(url.port) === E2E_ADDRESS.ports.app || url.pathname.startsWith('/packs/');
+  const isInsideApp = (url) =>
+    Number(url.port) === E2E_ADDRESS.ports.app || url.pathname.startsWith('/packs/');
   await page.route(isInsideApp, async (route) => {
     const response = await fetch(route.request().url());
     const body = Buffer.from(await response.arrayBuffer());

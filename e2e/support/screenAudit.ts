@@ -38,7 +38,10 @@ async function checkLayout(page, stateName) {
 }
 
 async function checkAccessibility(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const seriousViolations = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   expect.soft(seriousViolations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
   expect.soft(await page.evaluate(findControlsWithoutArabicLabel)).toEqual([]);

@@ -96,7 +96,13 @@ const dark: Palette = {
   purpleHighlight: '#3A2E66',
 };
 
-const church: Palette = { ...dark, pageTop: '#000000', pageMiddle: '#000000', page: '#000000', card: '#141015' };
+const church: Palette = {
+  ...dark,
+  pageTop: '#000000',
+  pageMiddle: '#000000',
+  page: '#000000',
+  card: '#141015',
+};
 
 export const PALETTES = { light, dark, church };
 

@@ -13,7 +13,10 @@ export function AppNavigation(): ReactElement {
   return (
     <Navigation
       direction="rtl"
-      theme={{ ...baseTheme, colors: { primary, background: page, card, text, border, notification: primary } }}
+      theme={{
+        ...baseTheme,
+        colors: { primary, background: page, card, text, border, notification: primary },
+      }}
       linking={{ enabled: true, prefixes: [APP_LINK_PREFIX], config: { initialRouteName: 'Tabs' } }}
       documentTitle={{ enabled: false }}
     />

@@ -18,7 +18,10 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
     <NetworkProvider>
       <MediaProvider>
         <RemindersProvider>
-          <BottomSheetModalProvider>{hasCompletedOnboarding ? children : <OnboardingScreen />}<PassagePreviewHost /></BottomSheetModalProvider>
+          <BottomSheetModalProvider>
+            {hasCompletedOnboarding ? children : <OnboardingScreen />}
+            <PassagePreviewHost />
+          </BottomSheetModalProvider>
           <ToastHost />
         </RemindersProvider>
       </MediaProvider>

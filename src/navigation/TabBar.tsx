@@ -24,7 +24,13 @@ const TABS: Record<string, { label: string; icon: LucideIcon }> = {
 /** Replaces the default bar, whose labels clip the dots below Arabic letters. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
-    <XStack role="tablist" paddingBottom={insets.bottom} borderTopWidth={1} borderColor="border" backgroundColor="card">
+    <XStack
+      role="tablist"
+      paddingBottom={insets.bottom}
+      borderTopWidth={1}
+      borderColor="border"
+      backgroundColor="card"
+    >
       {state.routes.map((route, index) => {
         const { label, icon } = TABS[route.name];
         const isSelected = index === state.index;
@@ -38,7 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => navigation.navigate(route.name)}
             style={{ flex: 1, minHeight: TAB_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center' }}
           >
-            <YStack paddingHorizontal={16} paddingVertical={4} borderRadius="pill" backgroundColor={isSelected ? 'selected' : 'card'}>
+            <YStack
+              paddingHorizontal={16}
+              paddingVertical={4}
+              borderRadius="pill"
+              backgroundColor={isSelected ? 'selected' : 'card'}
+            >
               <Icon icon={icon} color={color} />
             </YStack>
             <AppText variant="caption" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

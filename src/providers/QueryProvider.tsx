@@ -6,7 +6,9 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
   const { connectivity } = useServices();
 
   // By default an offline mutation pauses and runs later. The app refuses it at once instead.
-  const [queryClient] = useState(() => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }));
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }),
+  );
 
   useEffect(() => onlineManager.setEventListener(connectivity.subscribe), [connectivity]);
 

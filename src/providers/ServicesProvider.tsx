@@ -3,7 +3,13 @@ import type { Services } from '@/services';
 
 const ServicesContext = createContext<Services | null>(null);
 
-export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }): ReactElement {
+export function ServicesProvider({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactElement {
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 

@@ -34,9 +34,12 @@ it('requires the typed marks when diacritics are not ignored', async () => {
   expect(await findBooks({ query: 'عِلم', ignoreDiacritics: false })).toEqual([43]);
 });
 
-it.each(['عل\u0651\u064Eم', 'عل\u064E\u0651م'])('accepts shadda on either side of its vowel', async (query) => {
-  expect(await findBooks({ query, ignoreDiacritics: false })).toEqual([1]);
-});
+it.each(['عل\u0651\u064Eم', 'عل\u064E\u0651م'])(
+  'accepts shadda on either side of its vowel',
+  async (query) => {
+    expect(await findBooks({ query, ignoreDiacritics: false })).toEqual([1]);
+  },
+);
 
 it('returns the remainder on the last page', async () => {
   const page = await searchVerses(packReader, { query: 'نص', book: 8, pageIndex: 1 });

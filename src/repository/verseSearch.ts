@@ -25,7 +25,10 @@ export type FoundVerse = Verse & { title?: string };
 export type VerseSearchPage = { totalCount: number; verses: FoundVerse[] };
 
 /** Rejects with `InvalidQueryError` when the query is too short or too long. */
-export async function searchVerses(packReader: PackReader, request: VerseSearchRequest): Promise<VerseSearchPage> {
+export async function searchVerses(
+  packReader: PackReader,
+  request: VerseSearchRequest,
+): Promise<VerseSearchPage> {
   const { query, exactPhrase, ignoreDiacritics = true, pageIndex = 0 } = request;
   const parsedQuery = parseSearchQuery(query);
   const corpus = await packReader.readJson<SearchCorpus>('bible', BIBLE_CORPUS_FILE_NAME);
@@ -37,7 +40,10 @@ export async function searchVerses(packReader: PackReader, request: VerseSearchR
   return { totalCount: verseIndexes.length, verses: await readVersesByIndex(packReader, pageIndexes) };
 }
 
-export async function readVersesByIndex(packReader: PackReader, verseIndexes: number[]): Promise<FoundVerse[]> {
+export async function readVersesByIndex(
+  packReader: PackReader,
+  verseIndexes: number[],
+): Promise<FoundVerse[]> {
   const locations = verseIndexes.map(getVerseLocation);
   const books = [...new Set(locations.map(({ book }) => book))];
   const bookFiles = await Promise.all(books.map((book) => readBookFile(packReader, book)));
@@ -53,7 +59,9 @@ export async function readVersesByIndex(packReader: PackReader, verseIndexes: nu
 function filterByBooks(verseIndexes: number[], { testament, book }: VerseSearchFilters): number[] {
   if (!testament && !book) return verseIndexes;
 
-  const books = (book ? [book] : BOOK_ORDER).filter((entry) => !testament || getTestament(entry) === testament);
+  const books = (book ? [book] : BOOK_ORDER).filter(
+    (entry) => !testament || getTestament(entry) === testament,
+  );
   if (books.length === 0) return [];
 
   const { startIndex } = getBookIndexRange(books[0]);
@@ -61,7 +69,11 @@ function filterByBooks(verseIndexes: number[], { testament, book }: VerseSearchF
   return verseIndexes.filter((index) => index >= startIndex && index < endIndex);
 }
 
-async function filterByDiacritics(packReader: PackReader, verseIndexes: number[], query: string): Promise<number[]> {
+async function filterByDiacritics(
+  packReader: PackReader,
+  verseIndexes: number[],
+  query: string,
+): Promise<number[]> {
   const patterns = buildDiacriticPatterns(query);
   if (patterns.length === 0) return verseIndexes;
 

@@ -17,7 +17,9 @@ it('ignores a newer version with an unknown schema', async () => {
 });
 
 it('rejects a pack that no source has', async () => {
-  await expect(createPackReader([bundledSource]).readJson('bible', 'search')).rejects.toThrow(MissingPackError);
+  await expect(createPackReader([bundledSource]).readJson('bible', 'search')).rejects.toThrow(
+    MissingPackError,
+  );
 });
 
 it('rejects a file that is not in the manifest', async () => {

@@ -40,7 +40,9 @@ export function createPackReader(sources: PackSource[]): PackReader {
     manifests ??= await Promise.all(sources.map((source) => source.readManifest()));
     const candidates = manifests.flatMap((manifest, index) => {
       const entry = manifest.packs[packName];
-      return entry?.schemaVersion === PACK_SCHEMA_VERSIONS[packName] ? [{ source: sources[index], entry }] : [];
+      return entry?.schemaVersion === PACK_SCHEMA_VERSIONS[packName]
+        ? [{ source: sources[index], entry }]
+        : [];
     });
     return candidates.sort((first, second) => second.entry.version - first.entry.version)[0];
   }

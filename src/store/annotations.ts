@@ -33,5 +33,8 @@ export function updateChapterAnnotations(
   applyChange: (chapter: ChapterAnnotations) => ChapterAnnotations,
 ): void {
   const chapterKey = getChapterKey(passage);
-  annotationsStore.setEntry(chapterKey, applyChange(annotationsStore.getEntry(chapterKey) ?? EMPTY_ANNOTATIONS));
+  annotationsStore.setEntry(
+    chapterKey,
+    applyChange(annotationsStore.getEntry(chapterKey) ?? EMPTY_ANNOTATIONS),
+  );
 }

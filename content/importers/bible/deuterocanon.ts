@@ -23,5 +23,8 @@ export async function readDeuterocanonVerses(context: ImportContext): Promise<Ve
 
 /** The source detaches the conjunction و from its word, which would hide «وقال» from a search. */
 function normalizeSpacing(text: string): string {
-  return text.trim().replace(/\s+/g, ' ').replace(/(^| )و /g, '$1و');
+  return text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/(^| )و /g, '$1و');
 }

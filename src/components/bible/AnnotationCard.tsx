@@ -23,12 +23,30 @@ export function AnnotationCard({ annotation }: { annotation: Annotation }): Reac
       passage={passage}
       text={text}
       maxLineCount={3}
-      action={<IconButton icon={Trash} size={18} label={deleteLabel} onPress={() => deleteAnnotationWithUndo(annotation)} />}
+      action={
+        <IconButton
+          icon={Trash}
+          size={18}
+          label={deleteLabel}
+          onPress={() => deleteAnnotationWithUndo(annotation)}
+        />
+      }
     >
       {'color' in annotation && (
-        <YStack role="img" aria-label={bibleStrings.colors[annotation.color]} height={8} borderRadius="pill" backgroundColor={`${annotation.color}Highlight`} />
+        <YStack
+          role="img"
+          aria-label={bibleStrings.colors[annotation.color]}
+          height={8}
+          borderRadius="pill"
+          backgroundColor={`${annotation.color}Highlight`}
+        />
       )}
-      {'body' in annotation && <NotePreview note={annotation} onPress={() => navigation.navigate('Note', { passageId: annotation.ref })} />}
+      {'body' in annotation && (
+        <NotePreview
+          note={annotation}
+          onPress={() => navigation.navigate('Note', { passageId: annotation.ref })}
+        />
+      )}
     </PassageCard>
   );
 }

@@ -14,12 +14,16 @@ export function BookList({ selectedBook, onSelect }: BookListProps): ReactElemen
   const [filterText, setFilterText] = useState('');
   const [testament, setTestament] = useState(getTestament(selectedBook ?? 1));
   const isFiltered = filterText.trim() !== '';
-  const books = isFiltered ? filterBooksByName(filterText) : BOOK_ORDER.filter((book) => getTestament(book) === testament);
+  const books = isFiltered
+    ? filterBooksByName(filterText)
+    : BOOK_ORDER.filter((book) => getTestament(book) === testament);
 
   return (
     <>
       <SearchField label={bibleStrings.bookFilter} value={filterText} onChangeText={setFilterText} />
-      {!isFiltered && <SegmentedControl labels={bibleStrings.testaments} value={testament} onChange={setTestament} />}
+      {!isFiltered && (
+        <SegmentedControl labels={bibleStrings.testaments} value={testament} onChange={setTestament} />
+      )}
       {books.length === 0 && (
         <AppText color="mutedText" isCentered>
           {bibleStrings.noBooks}
@@ -27,7 +31,13 @@ export function BookList({ selectedBook, onSelect }: BookListProps): ReactElemen
       )}
       <Grid>
         {books.map((book) => (
-          <GridCell key={book} label={getBookName(book)} columnCount={2} isSelected={book === selectedBook} onPress={() => onSelect(book)}>
+          <GridCell
+            key={book}
+            label={getBookName(book)}
+            columnCount={2}
+            isSelected={book === selectedBook}
+            onPress={() => onSelect(book)}
+          >
             <AppText isCentered maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {getBookName(book)}
             </AppText>

@@ -9,7 +9,11 @@ import { formatDigits } from '@/lib/text/digits';
 
 const MAX_COLUMN_COUNT = 7;
 
-type ChapterGridProps = { book: number; selectedLocation?: ChapterLocation; onSelect(location: ChapterLocation): void };
+type ChapterGridProps = {
+  book: number;
+  selectedLocation?: ChapterLocation;
+  onSelect(location: ChapterLocation): void;
+};
 
 export function ChapterGrid({ book, selectedLocation, onSelect }: ChapterGridProps): ReactElement {
   const availableWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;

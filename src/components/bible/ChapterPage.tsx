@@ -22,7 +22,9 @@ export function ChapterPage(props: ChapterPageProps): ReactElement {
   const { book, chapter, markedPassage, onSelectVerse, onScrollToVerse } = props;
   const [initialVerse] = useState(props.initialVerse);
   const marksByVerse = getMarksByVerse(useChapterAnnotations({ book, chapter }));
-  const query = usePackQuery(['chapter', book, chapter], (packReader) => readChapterVerses(packReader, book, chapter));
+  const query = usePackQuery(['chapter', book, chapter], (packReader) =>
+    readChapterVerses(packReader, book, chapter),
+  );
 
   function selectVerse(verse: number): void {
     onSelectVerse({ book, chapter, verse });
@@ -41,7 +43,9 @@ export function ChapterPage(props: ChapterPageProps): ReactElement {
             <VerseRow
               {...item}
               {...marksByVerse.get(item.verse)}
-              isMarked={markedPassage !== null && containsVerse(markedPassage, { book, chapter, verse: item.verse })}
+              isMarked={
+                markedPassage !== null && containsVerse(markedPassage, { book, chapter, verse: item.verse })
+              }
               onSelect={selectVerse}
             />
           )}

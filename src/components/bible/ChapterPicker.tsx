@@ -44,7 +44,12 @@ export function ChapterPicker({ location, onSelect }: ChapterPickerProps): React
         <Icon icon={ChevronDown} size={18} color="primary" />
       </Touchable>
       {isOpen && (
-        <Sheet title={book ? getBookName(book) : bibleStrings.chooseBook} onClose={closeSheet} isFullHeight scrollKey={book}>
+        <Sheet
+          title={book ? getBookName(book) : bibleStrings.chooseBook}
+          onClose={closeSheet}
+          isFullHeight
+          scrollKey={book}
+        >
           {book ? (
             <>
               <ChipRow>

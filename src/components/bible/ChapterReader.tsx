@@ -19,7 +19,11 @@ type ChapterReaderProps = {
   markedPassage?: Passage;
 };
 
-export function ChapterReader({ position, onPositionChange, markedPassage }: ChapterReaderProps): ReactElement {
+export function ChapterReader({
+  position,
+  onPositionChange,
+  markedPassage,
+}: ChapterReaderProps): ReactElement {
   const navigation = useNavigation();
   const { ChapterPager } = useServices();
   const [selection, setSelection] = useState<Passage | null>(null);
@@ -34,8 +38,16 @@ export function ChapterReader({ position, onPositionChange, markedPassage }: Cha
       title={<ChapterPicker location={CHAPTERS[chapterIndex]} onSelect={openChapter} />}
       actions={
         <>
-          <IconButton icon={Bookmark} label={bibleStrings.annotations.title} onPress={() => navigation.navigate('Annotations')} />
-          <IconButton icon={Search} label={bibleStrings.search.title} onPress={() => navigation.navigate('BibleSearch')} />
+          <IconButton
+            icon={Bookmark}
+            label={bibleStrings.annotations.title}
+            onPress={() => navigation.navigate('Annotations')}
+          />
+          <IconButton
+            icon={Search}
+            label={bibleStrings.search.title}
+            onPress={() => navigation.navigate('BibleSearch')}
+          />
         </>
       }
     >
@@ -54,7 +66,9 @@ export function ChapterReader({ position, onPositionChange, markedPassage }: Cha
         )}
       />
       <ReaderToolbar chapterIndex={chapterIndex} onOpenChapter={openChapter} />
-      {selection && <VerseSheet passage={selection} onChange={setSelection} onClose={() => setSelection(null)} />}
+      {selection && (
+        <VerseSheet passage={selection} onChange={setSelection} onClose={() => setSelection(null)} />
+      )}
     </Screen>
   );
 }

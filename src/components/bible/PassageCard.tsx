@@ -22,7 +22,14 @@ type PassageCardProps = {
 };
 
 /** A list item that shows a passage and opens it in the reader. */
-export function PassageCard({ passage, text, query, maxLineCount, action, children }: PassageCardProps): ReactElement {
+export function PassageCard({
+  passage,
+  text,
+  query,
+  maxLineCount,
+  action,
+  children,
+}: PassageCardProps): ReactElement {
   const openPassage = useOpenPassage();
   const displayedText = useVerseFormatter()(text);
   const reference = formatReference(passage);

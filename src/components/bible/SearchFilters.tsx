@@ -21,7 +21,11 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactE
 
   function selectBook(selectedBook?: number): void {
     setIsBookSheetOpen(false);
-    onChange({ ...filters, book: selectedBook, testament: selectedBook ? getTestament(selectedBook) : undefined });
+    onChange({
+      ...filters,
+      book: selectedBook,
+      testament: selectedBook ? getTestament(selectedBook) : undefined,
+    });
   }
 
   return (
@@ -29,10 +33,16 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactE
       <SegmentedControl
         labels={SCOPE_LABELS}
         value={testament ?? 'all'}
-        onChange={(scope) => onChange({ ...filters, book: undefined, testament: scope === 'all' ? undefined : scope })}
+        onChange={(scope) =>
+          onChange({ ...filters, book: undefined, testament: scope === 'all' ? undefined : scope })
+        }
       />
       <HorizontalStrip>
-        <Chip icon={ChevronDown} label={book ? getBookName(book) : bibleStrings.allBooks} onPress={() => setIsBookSheetOpen(true)} />
+        <Chip
+          icon={ChevronDown}
+          label={book ? getBookName(book) : bibleStrings.allBooks}
+          onPress={() => setIsBookSheetOpen(true)}
+        />
         <Chip
           label={bibleStrings.search.exactPhrase}
           isSelected={exactPhrase}

@@ -38,19 +38,32 @@ export function SearchResults({ query, filters }: SearchResultsProps): ReactElem
   if (!rejection) return <VerseResults query={query} filters={filters} />;
   return (
     <ScrollBody>
-      <MessageState icon={Search} title={query ? commonStrings.queryRejections[rejection] : strings.prompt} hint={strings.promptHint} />
+      <MessageState
+        icon={Search}
+        title={query ? commonStrings.queryRejections[rejection] : strings.prompt}
+        hint={strings.promptHint}
+      />
     </ScrollBody>
   );
 }
 
-function ReferenceResult({ analysis }: { analysis: Exclude<ReferenceAnalysis, { status: 'notReference' }> }): ReactElement {
+function ReferenceResult({
+  analysis,
+}: {
+  analysis: Exclude<ReferenceAnalysis, { status: 'notReference' }>;
+}): ReactElement {
   const openPassage = useOpenPassage();
-  if (analysis.status !== 'valid') return <MessageState icon={SearchX} title={bibleStrings.formatReferenceProblem(analysis)} />;
+  if (analysis.status !== 'valid')
+    return <MessageState icon={SearchX} title={bibleStrings.formatReferenceProblem(analysis)} />;
 
   const { passage } = analysis;
   return (
     <YStack gap={12}>
-      <Button icon={BookOpen} label={strings.formatOpenReference(formatReference(passage))} onPress={() => openPassage(passage)} />
+      <Button
+        icon={BookOpen}
+        label={strings.formatOpenReference(formatReference(passage))}
+        onPress={() => openPassage(passage)}
+      />
       <VerseCard passage={passage} maxLineCount={6} />
     </YStack>
   );
@@ -70,9 +83,15 @@ function VerseResults({ query, filters }: SearchResultsProps): ReactElement {
               {totalCount > 0 && bibleStrings.formatVerseCount(totalCount)}
             </AppText>
           }
-          ListEmptyComponent={<MessageState icon={SearchX} title={strings.noResults} hint={strings.noResultsHint} />}
+          ListEmptyComponent={
+            <MessageState icon={SearchX} title={strings.noResults} hint={strings.noResultsHint} />
+          }
           renderItem={({ item }) => (
-            <PassageCard passage={item} text={item.title ? `${item.title}\n${item.text}` : item.text} query={parsedQuery} />
+            <PassageCard
+              passage={item}
+              text={item.title ? `${item.title}\n${item.text}` : item.text}
+              query={parsedQuery}
+            />
           )}
         />
       )}

@@ -9,9 +9,22 @@ import type { VerseMarks } from '@/lib/bible/annotations';
 import { formatDigits } from '@/lib/text/digits';
 import { VerseText } from './VerseText';
 
-type VerseRowProps = VerseMarks & { verse: number; text: string; isMarked: boolean; onSelect(verse: number): void };
+type VerseRowProps = VerseMarks & {
+  verse: number;
+  text: string;
+  isMarked: boolean;
+  onSelect(verse: number): void;
+};
 
-export function VerseRow({ verse, text, color, hasBookmark, hasNote, isMarked, onSelect }: VerseRowProps): ReactElement {
+export function VerseRow({
+  verse,
+  text,
+  color,
+  hasBookmark,
+  hasNote,
+  isMarked,
+  onSelect,
+}: VerseRowProps): ReactElement {
   const markedFill = isMarked ? 'selected' : 'transparent';
   const labelParts = [
     formatDigits(verse),

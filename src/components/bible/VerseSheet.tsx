@@ -54,8 +54,16 @@ export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): Rea
           onPress={annotations.toggleBookmark}
         />
         <ActionButton icon={NotebookPen} label={strings.note} onPress={() => openScreen('Note')} />
-        <ActionButton icon={Copy} label={commonStrings.copy} onPress={() => sendQuotation(sharing.copyText)} />
-        <ActionButton icon={Share2} label={commonStrings.share} onPress={() => sendQuotation(sharing.shareText)} />
+        <ActionButton
+          icon={Copy}
+          label={commonStrings.copy}
+          onPress={() => sendQuotation(sharing.copyText)}
+        />
+        <ActionButton
+          icon={Share2}
+          label={commonStrings.share}
+          onPress={() => sendQuotation(sharing.shareText)}
+        />
         <ActionButton icon={Image} label={strings.shareImage} onPress={() => openScreen('VerseImage')} />
       </ActionRow>
       {annotations.overlappingNotes.map((note) => (

@@ -21,8 +21,16 @@ export function DailyVerseCard(): ReactElement {
 
   const actions = text !== undefined && (
     <>
-      <IconButton icon={Share2} label={commonStrings.share} onPress={() => sharing.shareText(formatQuotation(text, passage))} />
-      <IconButton icon={Copy} label={commonStrings.copy} onPress={() => sharing.copyText(formatQuotation(text, passage))} />
+      <IconButton
+        icon={Share2}
+        label={commonStrings.share}
+        onPress={() => sharing.shareText(formatQuotation(text, passage))}
+      />
+      <IconButton
+        icon={Copy}
+        label={commonStrings.copy}
+        onPress={() => sharing.copyText(formatQuotation(text, passage))}
+      />
       <IconButton icon={BookOpen} label={bibleStrings.openInBible} onPress={() => openPassage(passage)} />
     </>
   );

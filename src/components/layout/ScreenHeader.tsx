@@ -23,11 +23,25 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
   return (
     <XStack minHeight={56} paddingHorizontal={4} alignItems="center">
       <XStack minWidth={isTextTitle ? MIN_TOUCH_SIZE : 12}>
-        {hasBackButton && <IconButton icon={ChevronRight} size={26} color="text" label={commonStrings.back} onPress={navigation.goBack} />}
+        {hasBackButton && (
+          <IconButton
+            icon={ChevronRight}
+            size={26}
+            color="text"
+            label={commonStrings.back}
+            onPress={navigation.goBack}
+          />
+        )}
       </XStack>
       <YStack flex={1}>
         {isTextTitle ? (
-          <AppText role="heading" variant="heading" isCentered numberOfLines={2} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <AppText
+            role="heading"
+            variant="heading"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         ) : (

@@ -14,12 +14,19 @@ export function StorageBanner(): ReactElement | null {
   return (
     <YStack paddingHorizontal={SCREEN_MARGIN} paddingBottom={8}>
       {hasFailedWrite ? (
-        <Banner tone="error" message={commonStrings.writeFailed} action={{ label: commonStrings.retry, onPress: flushWrites }} />
+        <Banner
+          tone="error"
+          message={commonStrings.writeFailed}
+          action={{ label: commonStrings.retry, onPress: flushWrites }}
+        />
       ) : (
         <Banner
           tone="warning"
           message={commonStrings.unreadableData}
-          action={{ label: commonStrings.close, onPress: () => storageStatusStore.setState({ unreadableCount: 0 }) }}
+          action={{
+            label: commonStrings.close,
+            onPress: () => storageStatusStore.setState({ unreadableCount: 0 }),
+          }}
         />
       )}
     </YStack>

@@ -27,8 +27,20 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View style={{ position: 'absolute', bottom, start: SCREEN_MARGIN, end: SCREEN_MARGIN, pointerEvents: toast.action ? 'auto' : 'none' }}>
-      <Banner tone="inverse" message={toast.message} action={toast.action && { ...toast.action, onPress: runAction }} />
+    <View
+      style={{
+        position: 'absolute',
+        bottom,
+        start: SCREEN_MARGIN,
+        end: SCREEN_MARGIN,
+        pointerEvents: toast.action ? 'auto' : 'none',
+      }}
+    >
+      <Banner
+        tone="inverse"
+        message={toast.message}
+        action={toast.action && { ...toast.action, onPress: runAction }}
+      />
     </View>
   );
 }

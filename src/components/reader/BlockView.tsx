@@ -22,7 +22,12 @@ export function BlockView({ block, showsTransliteration }: BlockViewProps): Reac
   switch (block.type) {
     case 'heading':
       return (
-        <AppText role="heading" variant="heading" color="primary" style={{ paddingTop: 18, paddingBottom: 6 }}>
+        <AppText
+          role="heading"
+          variant="heading"
+          color="primary"
+          style={{ paddingTop: 18, paddingBottom: 6 }}
+        >
           {block.text}
         </AppText>
       );
@@ -45,7 +50,14 @@ export function BlockView({ block, showsTransliteration }: BlockViewProps): Reac
       );
     case 'speaker':
       return (
-        <XStack alignSelf="flex-start" maxWidth="100%" marginTop={6} paddingHorizontal={12} borderRadius="medium" backgroundColor={SPEAKER_FILLS[block.role]}>
+        <XStack
+          alignSelf="flex-start"
+          maxWidth="100%"
+          marginTop={6}
+          paddingHorizontal={12}
+          borderRadius="medium"
+          backgroundColor={SPEAKER_FILLS[block.role]}
+        >
           <AppText variant="label">{block.text}</AppText>
         </XStack>
       );
@@ -63,7 +75,13 @@ export function BlockView({ block, showsTransliteration }: BlockViewProps): Reac
 function renderInline(inline: Inline, index: number): ReactNode {
   if (typeof inline === 'string') return inline;
   return (
-    <TextSpan key={index} role="link" color="primary" style={{ textDecorationLine: 'underline' }} onPress={() => previewPassage(parsePassageId(inline.passageId))}>
+    <TextSpan
+      key={index}
+      role="link"
+      color="primary"
+      style={{ textDecorationLine: 'underline' }}
+      onPress={() => previewPassage(parsePassageId(inline.passageId))}
+    >
       {inline.text}
     </TextSpan>
   );

@@ -14,7 +14,12 @@ export function AppearanceControls(): ReactElement {
       <ThemeControl />
       <ListGroup>
         {(['showsDiacritics', 'showsVerseNumbers'] as const).map((key) => (
-          <SwitchRow key={key} title={settingsStrings[key]} value={settings[key]} onChange={(value) => updateSettings({ [key]: value })} />
+          <SwitchRow
+            key={key}
+            title={settingsStrings[key]}
+            value={settings[key]}
+            onChange={(value) => updateSettings({ [key]: value })}
+          />
         ))}
       </ListGroup>
     </>

@@ -26,8 +26,18 @@ export function FontControls(): ReactElement {
     <>
       <Grid role="radiogroup" aria-label={settingsStrings.font}>
         {READING_FONTS.map(({ id, name, family, sizeFactor }) => (
-          <GridCell key={id} label={name} columnCount={4} isSelected={id === fontId} onPress={() => updateSettings({ fontId: id })}>
-            <AppText isCentered maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={{ fontFamily: family, fontSize: 16 * sizeFactor, lineHeight: 40 }}>
+          <GridCell
+            key={id}
+            label={name}
+            columnCount={4}
+            isSelected={id === fontId}
+            onPress={() => updateSettings({ fontId: id })}
+          >
+            <AppText
+              isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={{ fontFamily: family, fontSize: 16 * sizeFactor, lineHeight: 40 }}
+            >
               {name}
             </AppText>
           </GridCell>
@@ -35,7 +45,12 @@ export function FontControls(): ReactElement {
       </Grid>
       <SectionTitle>{`${settingsStrings.fontSize}: ${formatDigits(fontSize)}`}</SectionTitle>
       <XStack marginTop={-12}>
-        <IconButton icon={Minus} label={settingsStrings.decreaseFontSize} disabled={fontSize === MIN_FONT_SIZE} onPress={() => setFontSize(fontSize - 1)} />
+        <IconButton
+          icon={Minus}
+          label={settingsStrings.decreaseFontSize}
+          disabled={fontSize === MIN_FONT_SIZE}
+          onPress={() => setFontSize(fontSize - 1)}
+        />
         <Slider
           aria-label={settingsStrings.fontSize}
           aria-valuenow={fontSize}
@@ -49,7 +64,12 @@ export function FontControls(): ReactElement {
           thumbTintColor={colors.primary}
           style={{ flex: 1, height: MIN_TOUCH_SIZE }}
         />
-        <IconButton icon={Plus} label={settingsStrings.increaseFontSize} disabled={fontSize === MAX_FONT_SIZE} onPress={() => setFontSize(fontSize + 1)} />
+        <IconButton
+          icon={Plus}
+          label={settingsStrings.increaseFontSize}
+          disabled={fontSize === MAX_FONT_SIZE}
+          onPress={() => setFontSize(fontSize + 1)}
+        />
       </XStack>
     </>
   );

@@ -5,5 +5,11 @@ import { updateSettings, useSettings } from '@/store/settings';
 
 export function ThemeControl(): ReactElement {
   const settings = useSettings();
-  return <SegmentedControl labels={settingsStrings.themes} value={settings.theme} onChange={(theme) => updateSettings({ theme })} />;
+  return (
+    <SegmentedControl
+      labels={settingsStrings.themes}
+      value={settings.theme}
+      onChange={(theme) => updateSettings({ theme })}
+    />
+  );
 }

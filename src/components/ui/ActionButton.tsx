@@ -14,7 +14,11 @@ type ActionButtonProps = { icon: LucideIcon; label: string; isActive?: boolean; 
 /** An icon above its label, as a child of `ActionRow`. */
 export function ActionButton({ icon, label, isActive, onPress }: ActionButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={{ flexGrow: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', gap: 2 }}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={{ flexGrow: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', gap: 2 }}
+    >
       <YStack padding={11} borderRadius="pill" backgroundColor="selected">
         <Icon icon={icon} color="primary" isFilled={isActive} />
       </YStack>

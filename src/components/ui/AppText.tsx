@@ -22,7 +22,13 @@ export type AppTextProps = TextProps & {
   isCentered?: boolean;
 };
 
-export function AppText({ variant = 'body', color = 'text', isCentered, style, ...props }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
   const colors = useThemeColors();
   return (
     <Text

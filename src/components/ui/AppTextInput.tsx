@@ -16,7 +16,15 @@ export function AppTextInput({ label, style, ...props }: AppTextInputProps): Rea
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.primary}
       style={[
-        { minHeight: MIN_TOUCH_SIZE, fontFamily: INTERFACE_FONT, fontSize: 16, textAlign: 'right', color: colors.text },
+        {
+          minHeight: MIN_TOUCH_SIZE,
+          fontFamily: INTERFACE_FONT,
+          fontSize: 16,
+          textAlign: 'right',
+          color: colors.text,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        },
         style,
       ]}
     />

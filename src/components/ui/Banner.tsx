@@ -24,7 +24,14 @@ type BannerProps = {
 export function Banner({ tone, message, icon, action }: BannerProps): ReactElement {
   const { fill, foreground } = TONES[tone];
   return (
-    <XStack aria-live="polite" paddingHorizontal={14} gap={10} alignItems="center" borderRadius="medium" backgroundColor={fill}>
+    <XStack
+      aria-live="polite"
+      paddingHorizontal={14}
+      gap={10}
+      alignItems="center"
+      borderRadius="medium"
+      backgroundColor={fill}
+    >
       {icon && <Icon icon={icon} size={18} color={foreground} />}
       <AppText variant="small" color={foreground} style={{ flex: 1, paddingVertical: 12 }}>
         {message}
@@ -33,7 +40,12 @@ export function Banner({ tone, message, icon, action }: BannerProps): ReactEleme
         <Touchable
           label={action.label}
           onPress={() => action.onPress()}
-          style={{ minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', justifyContent: 'center' }}
+          style={{
+            minHeight: MIN_TOUCH_SIZE,
+            minWidth: MIN_TOUCH_SIZE,
+            maxWidth: '40%',
+            justifyContent: 'center',
+          }}
         >
           <AppText variant="label" color={foreground} isCentered>
             {action.label}

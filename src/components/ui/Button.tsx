@@ -25,11 +25,24 @@ type ButtonProps = {
   isBusy?: boolean;
 };
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, isBusy }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  isBusy,
+}: ButtonProps): ReactElement {
   const colors = useThemeColors();
   const { fill, foreground } = VARIANTS[variant];
   return (
-    <Touchable label={label} onPress={() => onPress()} disabled={disabled || isBusy} aria-busy={isBusy} style={{ maxWidth: '100%' }}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
+      style={{ maxWidth: '100%' }}
+    >
       <XStack
         minHeight={MIN_TOUCH_SIZE}
         paddingHorizontal={20}

@@ -14,7 +14,14 @@ type ConfirmSheetProps = {
 };
 
 /** Asks before an action that cannot be undone. */
-export function ConfirmSheet({ title, message, confirmLabel, isBusy, onConfirm, onClose }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isBusy,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText color="secondaryText">{message}</AppText>

@@ -8,7 +8,13 @@ const CELL_MARGIN = 3;
 
 export const Grid = styled(XStack, { flexWrap: 'wrap', margin: -CELL_MARGIN });
 
-type GridCellProps = { label: string; columnCount: number; isSelected: boolean; onPress(): void; children: ReactNode };
+type GridCellProps = {
+  label: string;
+  columnCount: number;
+  isSelected: boolean;
+  onPress(): void;
+  children: ReactNode;
+};
 
 /** One choice among the children of `Grid`. */
 export function GridCell({ label, columnCount, isSelected, onPress, children }: GridCellProps): ReactElement {

@@ -11,7 +11,12 @@ export function IconButton({ label, onPress, disabled, ...iconProps }: IconButto
       label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={{ width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' }}
+      style={{
+        width: MIN_TOUCH_SIZE,
+        height: MIN_TOUCH_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
     >
       <Icon {...iconProps} />
     </Touchable>

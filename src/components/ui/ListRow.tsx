@@ -16,7 +16,14 @@ export type ListRowProps = {
   trailing?: ReactNode;
 };
 
-export function ListRow({ title, subtitle, icon, isDestructive, onPress, trailing }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  isDestructive,
+  onPress,
+  trailing,
+}: ListRowProps): ReactElement {
   const content = (
     <XStack minHeight={54} paddingHorizontal={16} paddingVertical={8} gap={12} alignItems="center">
       {icon && <Icon icon={icon} color={isDestructive ? 'error' : 'primary'} />}
@@ -35,7 +42,11 @@ export function ListRow({ title, subtitle, icon, isDestructive, onPress, trailin
   return (
     <XStack alignItems="center" paddingEnd={trailing ? 12 : 0}>
       {onPress ? (
-        <Touchable label={subtitle ? `${title}، ${subtitle}` : title} onPress={() => onPress()} style={{ flex: 1 }}>
+        <Touchable
+          label={subtitle ? `${title}، ${subtitle}` : title}
+          onPress={() => onPress()}
+          style={{ flex: 1 }}
+        >
           {content}
         </Touchable>
       ) : (

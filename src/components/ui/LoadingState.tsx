@@ -5,5 +5,12 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 
 export function LoadingState(): ReactElement {
   const colors = useThemeColors();
-  return <ActivityIndicator aria-label={commonStrings.loading} color={colors.primary} size="large" style={{ padding: 32 }} />;
+  return (
+    <ActivityIndicator
+      aria-label={commonStrings.loading}
+      color={colors.primary}
+      size="large"
+      style={{ padding: 32 }}
+    />
+  );
 }

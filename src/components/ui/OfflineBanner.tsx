@@ -5,6 +5,11 @@ import { Banner } from './Banner';
 
 export function OfflineBanner({ onRetry }: { onRetry(): void }): ReactElement {
   return (
-    <Banner tone="warning" icon={WifiOff} message={commonStrings.connectionNeeded} action={{ label: commonStrings.retry, onPress: onRetry }} />
+    <Banner
+      tone="warning"
+      icon={WifiOff}
+      message={commonStrings.connectionNeeded}
+      action={{ label: commonStrings.retry, onPress: onRetry }}
+    />
   );
 }

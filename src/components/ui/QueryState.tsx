@@ -20,9 +20,19 @@ export function QueryState<T>({ query, children }: QueryStateProps<T>): ReactNod
   if (!error) return <LoadingState />;
 
   if (error instanceof MissingPackError) {
-    return <MessageState icon={PackageOpen} title={commonStrings.missingPack} hint={commonStrings.missingPackHint} />;
+    return (
+      <MessageState
+        icon={PackageOpen}
+        title={commonStrings.missingPack}
+        hint={commonStrings.missingPackHint}
+      />
+    );
   }
   return (
-    <MessageState icon={CircleAlert} title={commonStrings.loadFailed} action={{ label: commonStrings.retry, onPress: refetch }} />
+    <MessageState
+      icon={CircleAlert}
+      title={commonStrings.loadFailed}
+      action={{ label: commonStrings.retry, onPress: refetch }}
+    />
   );
 }

@@ -13,7 +13,11 @@ type ReadingListProps<T> = FlashListProps<T> & {
 const MIN_VISIBLE_HEIGHT = 24;
 
 /** A virtualized text that opens at a reading position and reports it. */
-export function ReadingList<T>({ initialIndex, onIndexChange, ...listProps }: ReadingListProps<T>): ReactElement {
+export function ReadingList<T>({
+  initialIndex,
+  onIndexChange,
+  ...listProps
+}: ReadingListProps<T>): ReactElement {
   const listRef = useRef<FlashListRef<T>>(null);
   const reportedIndex = useRef(initialIndex);
 

@@ -17,5 +17,10 @@ export function ReadingText({ scale = 1, style, ...props }: ReadingTextProps): R
 
   // The mark of ٱ overhangs its letter, and Android clips text at the edge of its view.
   const paddingHorizontal = Math.ceil(fontSize / 6);
-  return <AppText {...props} style={[{ fontFamily: font.family, fontSize, lineHeight, paddingHorizontal }, style]} />;
+  return (
+    <AppText
+      {...props}
+      style={[{ fontFamily: font.family, fontSize, lineHeight, paddingHorizontal }, style]}
+    />
+  );
 }

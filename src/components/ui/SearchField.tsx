@@ -21,9 +21,20 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       backgroundColor="card"
     >
       <Icon icon={Search} size={20} color="mutedText" />
-      <AppTextInput placeholder={props.label} enterKeyHint="search" autoCorrect={false} {...props} style={{ flex: 1, minWidth: 0 }} />
+      <AppTextInput
+        placeholder={props.label}
+        enterKeyHint="search"
+        autoCorrect={false}
+        {...props}
+        style={{ flex: 1, minWidth: 0 }}
+      />
       {props.value !== '' && (
-        <IconButton icon={X} size={18} label={commonStrings.clearSearch} onPress={() => props.onChangeText('')} />
+        <IconButton
+          icon={X}
+          size={18}
+          label={commonStrings.clearSearch}
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </XStack>
   );

@@ -11,9 +11,19 @@ type SegmentedControlProps<T extends string> = {
   onChange(value: NoInfer<T>): void;
 };
 
-export function SegmentedControl<T extends string>({ labels, value, onChange }: SegmentedControlProps<T>): ReactElement {
+export function SegmentedControl<T extends string>({
+  labels,
+  value,
+  onChange,
+}: SegmentedControlProps<T>): ReactElement {
   return (
-    <XStack role="radiogroup" borderWidth={1} borderRadius="pill" borderColor="selectedBorder" backgroundColor="card">
+    <XStack
+      role="radiogroup"
+      borderWidth={1}
+      borderRadius="pill"
+      borderColor="selectedBorder"
+      backgroundColor="card"
+    >
       {(Object.keys(labels) as T[]).map((option) => (
         <Touchable
           key={option}

@@ -78,7 +78,14 @@ export function Sheet({ title, onClose, isFullHeight, scrollKey, children }: She
             paddingHorizontal={SCREEN_MARGIN}
             paddingBottom={insets.bottom + SCREEN_MARGIN}
           >
-            <YStack alignSelf="center" width={40} height={4} marginTop={8} borderRadius="pill" backgroundColor="border" />
+            <YStack
+              alignSelf="center"
+              width={40}
+              height={4}
+              marginTop={8}
+              borderRadius="pill"
+              backgroundColor="border"
+            />
             <XStack alignItems="center" marginEnd={-12}>
               <AppText role="heading" variant="heading" style={{ flex: 1 }}>
                 {title}
@@ -107,5 +114,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 /** Replaces the library's background, which has an English accessibility label. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, { borderTopLeftRadius: 20, borderTopRightRadius: 20, pointerEvents: 'none' }]} />;
+  return (
+    <View style={[style, { borderTopLeftRadius: 20, borderTopRightRadius: 20, pointerEvents: 'none' }]} />
+  );
 }

@@ -18,10 +18,19 @@ export function TextField({ error, lengthLimit, style, ...inputProps }: TextFiel
       <AppText variant="label" color="secondaryText">
         {label}
       </AppText>
-      <YStack borderWidth={1} borderRadius="medium" borderColor={error ? 'error' : 'controlBorder'} backgroundColor="card">
+      <YStack
+        borderWidth={1}
+        borderRadius="medium"
+        borderColor={error ? 'error' : 'controlBorder'}
+        backgroundColor="card"
+      >
         <AppTextInput
           {...inputProps}
-          style={[{ padding: 12 }, multiline && { minHeight: 140, maxHeight: 260, textAlignVertical: 'top' }, style]}
+          style={[
+            { padding: 12 },
+            multiline && { minHeight: 140, maxHeight: 260, textAlignVertical: 'top' },
+            style,
+          ]}
         />
       </YStack>
       <XStack gap={8}>

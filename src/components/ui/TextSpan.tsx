@@ -11,7 +11,11 @@ export function TextSpan({ color, backgroundColor, style, ...props }: TextSpanPr
   return (
     <Text
       {...props}
-      style={[color && { color: colors[color] }, backgroundColor && { backgroundColor: colors[backgroundColor] }, style]}
+      style={[
+        color && { color: colors[color] },
+        backgroundColor && { backgroundColor: colors[backgroundColor] },
+        style,
+      ]}
     />
   );
 }

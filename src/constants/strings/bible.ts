@@ -44,7 +44,8 @@ export const bibleStrings = {
   formatReferenceProblem,
   formatPickerLabel: (reference: string): string => `${reference}، اختيار السفر والأصحاح`,
   formatChapterLabel: (chapter: number): string => `الأصحاح ${formatDigits(chapter)}`,
-  formatAgpeyaNumbers: (numbers: number[]): string => `${numbers.map(formatDigits).join(' و')} في ترقيم الأجبية`,
+  formatAgpeyaNumbers: (numbers: number[]): string =>
+    `${numbers.map(formatDigits).join(' و')} في ترقيم الأجبية`,
   verseSheet: {
     addNextVerse: 'ضم الآية التالية',
     removeLastVerse: 'استبعاد الآية الأخيرة',
@@ -55,7 +56,11 @@ export const bibleStrings = {
   },
   colors: { yellow: 'أصفر', green: 'أخضر', blue: 'أزرق', pink: 'وردي', orange: 'برتقالي', purple: 'بنفسجي' },
   marks: { bookmark: 'عليها علامة', note: 'عليها ملاحظة', highlight: 'تظليل' },
-  image: { title: 'صورة الآية', share: 'مشاركة الصورة', tooLong: 'النص أطول من أن تسعه صورة. اختر آيات أقل.' },
+  image: {
+    title: 'صورة الآية',
+    share: 'مشاركة الصورة',
+    tooLong: 'النص أطول من أن تسعه صورة. اختر آيات أقل.',
+  },
   note: {
     label: 'ملاحظتك',
     placeholder: 'اكتب تأملك هنا',

@@ -30,5 +30,6 @@ export const commonStrings = {
   writeFailed: 'لم تُحفظ آخر تغييراتك. تأكد من وجود مساحة على الهاتف.',
   unreadableData: 'تعذّرت قراءة بعض بياناتك، فاحتفظنا بها جانبًا دون تغيير.',
   queryRejections: { tooShort: 'اكتب حرفين على الأقل', tooLong: 'نص البحث أطول من ١٬٠٠٠ حرف' },
-  formatLength: (length: number, maxLength: number): string => `${formatNumber(length)} من ${formatNumber(maxLength)}`,
+  formatLength: (length: number, maxLength: number): string =>
+    `${formatNumber(length)} من ${formatNumber(maxLength)}`,
 };

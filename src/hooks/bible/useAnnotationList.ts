@@ -12,13 +12,20 @@ function getLastChangeTime(annotation: Annotation): string {
 }
 
 /** Lists the latest first. `totalCount` ignores `query` and `color`. */
-export function useAnnotationList({ kind, query, color }: AnnotationFilters): { annotations: Annotation[]; totalCount: number } {
+export function useAnnotationList({ kind, query, color }: AnnotationFilters): {
+  annotations: Annotation[];
+  totalCount: number;
+} {
   const chapters = useStoredEntries(annotationsStore);
   const isSearching = findQueryRejection(query) === null;
-  const { data: matchesQuery } = usePackQuery(['annotationMatcher', query], (packReader) => createAnnotationMatcher(packReader, query), {
-    enabled: isSearching,
-    keepsPreviousData: isSearching,
-  });
+  const { data: matchesQuery } = usePackQuery(
+    ['annotationMatcher', query],
+    (packReader) => createAnnotationMatcher(packReader, query),
+    {
+      enabled: isSearching,
+      keepsPreviousData: isSearching,
+    },
+  );
 
   const allAnnotations = Object.values(chapters)
     .flatMap((chapter): Annotation[] => chapter[kind])

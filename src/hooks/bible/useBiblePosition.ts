@@ -1,4 +1,9 @@
-import { formatPassageId, getFirstVerse, parsePassageIdOrThrow, type VerseLocation } from '@/lib/bible/passage';
+import {
+  formatPassageId,
+  getFirstVerse,
+  parsePassageIdOrThrow,
+  type VerseLocation,
+} from '@/lib/bible/passage';
 import { biblePositionStore } from '@/store/biblePosition';
 import { useStoredValue } from '@/store/persistence';
 

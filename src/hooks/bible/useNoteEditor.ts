@@ -38,7 +38,8 @@ export function useNoteEditor(passage: Passage, onDone: () => void): NoteEditor 
     error: hasSubmitted || text.length > MAX_NOTE_LENGTH ? validationError : undefined,
     savedNote: annotations.note,
     isDraftRestored: hadDraftOnOpen && draft !== undefined,
-    changeText: (newText) => (newText === savedText ? discardDraft() : noteDraftsStore.setEntry(passageId, newText)),
+    changeText: (newText) =>
+      newText === savedText ? discardDraft() : noteDraftsStore.setEntry(passageId, newText),
     discardDraft,
     saveNote() {
       setHasSubmitted(true);

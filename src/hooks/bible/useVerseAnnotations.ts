@@ -34,11 +34,17 @@ export function useVerseAnnotations(passage: Passage): VerseAnnotations {
     note: annotations.findNote(chapter, passage),
     overlappingNotes: annotations.filterOverlapping(chapter.notes, passage),
     toggleBookmark: () =>
-      updateChapterAnnotations(passage, (current) => annotations.toggleBookmark(current, passage, createEditContext())),
+      updateChapterAnnotations(passage, (current) =>
+        annotations.toggleBookmark(current, passage, createEditContext()),
+      ),
     setHighlight: (color) =>
-      updateChapterAnnotations(passage, (current) => annotations.setHighlight(current, passage, color, createEditContext())),
+      updateChapterAnnotations(passage, (current) =>
+        annotations.setHighlight(current, passage, color, createEditContext()),
+      ),
     saveNote: (body) =>
-      updateChapterAnnotations(passage, (current) => annotations.saveNote(current, passage, body, createEditContext())),
+      updateChapterAnnotations(passage, (current) =>
+        annotations.saveNote(current, passage, body, createEditContext()),
+      ),
   };
 }
 
@@ -47,6 +53,7 @@ export function deleteAnnotationWithUndo(annotation: annotations.Annotation): vo
   updateChapterAnnotations(passage, (chapter) => annotations.removeAnnotation(chapter, annotation));
   showToast(bibleStrings.annotations.deleted, {
     label: commonStrings.undo,
-    onPress: () => updateChapterAnnotations(passage, (chapter) => annotations.insertAnnotation(chapter, annotation)),
+    onPress: () =>
+      updateChapterAnnotations(passage, (chapter) => annotations.insertAnnotation(chapter, annotation)),
   });
 }

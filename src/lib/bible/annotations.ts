@@ -42,11 +42,17 @@ function listVerseNumbers(passage: Passage): number[] {
 /** Both arguments belong to one chapter. */
 export function filterOverlapping<T extends Annotation>(annotations: T[], passage: Passage): T[] {
   const verses = new Set(listVerseNumbers(passage));
-  return annotations.filter(({ ref }) => listVerseNumbers(parsePassageIdOrThrow(ref)).some((verse) => verses.has(verse)));
+  return annotations.filter(({ ref }) =>
+    listVerseNumbers(parsePassageIdOrThrow(ref)).some((verse) => verses.has(verse)),
+  );
 }
 
 /** Removes the bookmarks that overlap `passage`, or adds one when there is none. */
-export function toggleBookmark(chapter: ChapterAnnotations, passage: Passage, context: EditContext): ChapterAnnotations {
+export function toggleBookmark(
+  chapter: ChapterAnnotations,
+  passage: Passage,
+  context: EditContext,
+): ChapterAnnotations {
   const existingBookmarks = filterOverlapping(chapter.bookmarks, passage);
   if (existingBookmarks.length > 0) return existingBookmarks.reduce(removeAnnotation, chapter);
   return insertAnnotation(chapter, createAnnotation(passage, context));
@@ -60,7 +66,10 @@ export function setHighlight(
   context: EditContext,
 ): ChapterAnnotations {
   if (!color) return filterOverlapping(chapter.highlights, passage).reduce(removeAnnotation, chapter);
-  const highlights = listVerseLocations(passage).map((verse) => ({ ...createAnnotation(verse, context), color }));
+  const highlights = listVerseLocations(passage).map((verse) => ({
+    ...createAnnotation(verse, context),
+    color,
+  }));
   return highlights.reduce(insertAnnotation, chapter);
 }
 
@@ -98,7 +107,11 @@ export function removeAnnotation(chapter: ChapterAnnotations, annotation: Annota
   return { ...chapter, [kind]: chapter[kind].filter(({ id }) => id !== annotation.id) };
 }
 
-export function getMarksByVerse({ bookmarks, highlights, notes }: ChapterAnnotations): Map<number, VerseMarks> {
+export function getMarksByVerse({
+  bookmarks,
+  highlights,
+  notes,
+}: ChapterAnnotations): Map<number, VerseMarks> {
   const marksByVerse = new Map<number, VerseMarks>();
   function addMarks(ref: string, marks: VerseMarks): void {
     for (const verse of listVerseNumbers(parsePassageIdOrThrow(ref))) {

@@ -46,6 +46,7 @@ export function filterBooksByName(text: string): number[] {
   const normalizedText = normalizeSearchText(text);
   const keyMatches = listBooksWithKey((key) => [0, key.ordinal].includes(ordinal) && key.stem.includes(stem));
   return BOOK_ORDER.filter(
-    (book) => keyMatches.includes(book) || normalizeSearchText(BOOK_NAMES[book - 1].name).includes(normalizedText),
+    (book) =>
+      keyMatches.includes(book) || normalizeSearchText(BOOK_NAMES[book - 1].name).includes(normalizedText),
   );
 }

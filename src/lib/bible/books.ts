@@ -61,6 +61,8 @@ export function assertChapterExists(book: number, chapter: number): void {
     throw new RangeError(`book must be between 1 and ${BOOK_NAMES.length}, received ${book}`);
   }
   if (getVerseCount(book, chapter) === 0) {
-    throw new RangeError(`chapter must be between 1 and ${chapterCount} for book ${book}, received ${chapter}`);
+    throw new RangeError(
+      `chapter must be between 1 and ${chapterCount} for book ${book}, received ${chapter}`,
+    );
   }
 }

@@ -56,7 +56,9 @@ it('parses the reference of a copied quotation', () => {
 });
 
 it('puts a right-to-left mark before each separator', () => {
-  expect(formatReference({ book: 43, chapter: 3, verse: 16, endVerse: 18 })).toBe('يوحنا ٣\u200F:١٦\u200F-١٨');
+  expect(formatReference({ book: 43, chapter: 3, verse: 16, endVerse: 18 })).toBe(
+    'يوحنا ٣\u200F:١٦\u200F-١٨',
+  );
 });
 
 it.each([

@@ -10,9 +10,7 @@ export type ReferenceProblem =
   | { status: 'reversedRange' };
 
 export type ReferenceAnalysis =
-  | { status: 'valid'; passage: Passage }
-  | { status: 'notReference' }
-  | ReferenceProblem;
+  { status: 'valid'; passage: Passage } | { status: 'notReference' } | ReferenceProblem;
 
 const MAX_REFERENCE_LENGTH = 200;
 const LOCATION = String.raw`\d+(?:[ :.,،/]+\d+)?`;
@@ -26,7 +24,8 @@ export function parseReference(text: string): Passage | null {
 /** Parses a typed or pasted reference. Of several lines, such as a copied verse, it reads the last. */
 export function analyzeReference(text: string): ReferenceAnalysis {
   const lastLine = text.trim().split('\n').at(-1) ?? '';
-  const match = lastLine.length <= MAX_REFERENCE_LENGTH && REFERENCE_PATTERN.exec(cleanReferenceText(lastLine));
+  const match =
+    lastLine.length <= MAX_REFERENCE_LENGTH && REFERENCE_PATTERN.exec(cleanReferenceText(lastLine));
   if (!match) return { status: 'notReference' };
 
   const [, bookName, startText, endText = ''] = match;

@@ -21,7 +21,10 @@ const ARABIC_LETTER_PATTERN = new RegExp(`[${ARABIC_LETTERS}]`, 'g');
 
 /** Maps Arabic letters to ASCII, which halves the file and the heap and lets engines scan single bytes. */
 function encodeText(normalizedText: string): string {
-  return normalizedText.replace(ARABIC_LETTER_PATTERN, (letter) => ASCII_CODES[ARABIC_LETTERS.indexOf(letter)]);
+  return normalizedText.replace(
+    ARABIC_LETTER_PATTERN,
+    (letter) => ASCII_CODES[ARABIC_LETTERS.indexOf(letter)],
+  );
 }
 
 export function buildSearchCorpus(documents: string[]): SearchCorpus {
@@ -35,7 +38,11 @@ export function buildSearchCorpus(documents: string[]): SearchCorpus {
  * Returns the indexes of the documents that contain every query word.
  * Documents with the whole phrase come first, and each group is in document order.
  */
-export function searchCorpus(corpus: SearchCorpus, query: ParsedQuery, { exactPhrase = false } = {}): number[] {
+export function searchCorpus(
+  corpus: SearchCorpus,
+  query: ParsedQuery,
+  { exactPhrase = false } = {},
+): number[] {
   const phrase = query.phrase.map(encodeText);
   if (exactPhrase) return findDocuments(corpus, phrase);
 

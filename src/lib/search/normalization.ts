@@ -25,7 +25,9 @@ const LETTER_REPLACEMENTS = Object.entries(LETTER_VARIANTS).map(([baseLetter, va
 
 /** Converts presentation forms and digits, and removes tatweel and direction marks. Keeps diacritics. */
 export function cleanArabicText(text: string): string {
-  const composedText = text.replace(ISOLATED_MARK_FORMS, (form) => form.normalize('NFKC').trim()).normalize('NFKC');
+  const composedText = text
+    .replace(ISOLATED_MARK_FORMS, (form) => form.normalize('NFKC').trim())
+    .normalize('NFKC');
   return convertToAsciiDigits(composedText.replace(TATWEEL_AND_FORMAT_CHARACTERS, ''));
 }
 

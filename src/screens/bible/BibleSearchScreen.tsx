@@ -10,7 +10,9 @@ import { useOpenPassage } from '@/hooks/bible/useOpenPassage';
 import { parseReference } from '@/lib/bible/reference';
 import type { VerseSearchFilters } from '@/repository/verseSearch';
 
-export function BibleSearchScreen({ route }: StaticScreenProps<{ query?: string } | undefined>): ReactElement {
+export function BibleSearchScreen({
+  route,
+}: StaticScreenProps<{ query?: string } | undefined>): ReactElement {
   const openPassage = useOpenPassage();
   const [query, setQuery] = useState(route.params?.query ?? '');
   const [filters, setFilters] = useState<VerseSearchFilters>({});
@@ -24,7 +26,13 @@ export function BibleSearchScreen({ route }: StaticScreenProps<{ query?: string 
   return (
     <Screen title={bibleStrings.search.title}>
       <ListControls>
-        <SearchField label={bibleStrings.search.field} value={query} onChangeText={setQuery} onSubmitEditing={openTypedReference} autoFocus />
+        <SearchField
+          label={bibleStrings.search.field}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={openTypedReference}
+          autoFocus
+        />
         <SearchFilters filters={filters} onChange={setFilters} />
       </ListControls>
       <SearchResults query={deferredQuery} filters={filters} />

@@ -28,12 +28,20 @@ function NoteForm({ passage }: { passage: Passage }): ReactElement {
   return (
     <ScrollScreen
       title={formatReference(passage)}
-      actions={editor.savedNote && <IconButton icon={Trash} color="error" label={commonStrings.delete} onPress={editor.deleteNote} />}
+      actions={
+        editor.savedNote && (
+          <IconButton icon={Trash} color="error" label={commonStrings.delete} onPress={editor.deleteNote} />
+        )
+      }
       footer={<Button label={commonStrings.save} onPress={editor.saveNote} />}
     >
       <PassageText passage={passage} scale={0.85} color="secondaryText" numberOfLines={3} />
       {editor.isDraftRestored && (
-        <Banner tone="warning" message={strings.draftRestored} action={{ label: strings.discardDraft, onPress: editor.discardDraft }} />
+        <Banner
+          tone="warning"
+          message={strings.draftRestored}
+          action={{ label: strings.discardDraft, onPress: editor.discardDraft }}
+        />
       )}
       <TextField
         label={strings.label}

@@ -12,5 +12,11 @@ export function PassageScreen({ route }: StaticScreenProps<{ passageId: string }
 
 function PassageReader({ passage }: { passage: Passage }): ReactElement {
   const [position, setPosition] = useState(getFirstVerse(passage));
-  return <ChapterReader position={position} onPositionChange={setPosition} markedPassage={passage.verse ? passage : undefined} />;
+  return (
+    <ChapterReader
+      position={position}
+      onPositionChange={setPosition}
+      markedPassage={passage.verse ? passage : undefined}
+    />
+  );
 }

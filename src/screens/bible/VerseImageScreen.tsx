@@ -39,9 +39,19 @@ export function VerseImageScreen({ route }: StaticScreenProps<{ passageId: strin
   return (
     <ScrollScreen
       title={bibleStrings.image.title}
-      footer={<Button icon={Share2} label={bibleStrings.image.share} onPress={() => sharing.shareViewImage(imageRef)} />}
+      footer={
+        <Button
+          icon={Share2}
+          label={bibleStrings.image.share}
+          onPress={() => sharing.shareViewImage(imageRef)}
+        />
+      }
     >
-      <View ref={imageRef} collapsable={false} style={{ padding: 18, backgroundColor: color ? colors[`${color}Highlight`] : colors.journal }}>
+      <View
+        ref={imageRef}
+        collapsable={false}
+        style={{ padding: 18, backgroundColor: color ? colors[`${color}Highlight`] : colors.journal }}
+      >
         <Card minHeight={300} justifyContent="center" backgroundColor="journal">
           <PassageText passage={passage} isCentered />
           <AppText variant="strong" color="journalRule" isCentered>

@@ -23,7 +23,13 @@ export function HomeScreen(): ReactElement {
           {commonStrings.appName}
         </AppText>
       }
-      actions={<IconButton icon={Search} label={bibleStrings.search.title} onPress={() => navigation.navigate('BibleSearch')} />}
+      actions={
+        <IconButton
+          icon={Search}
+          label={bibleStrings.search.title}
+          onPress={() => navigation.navigate('BibleSearch')}
+        />
+      }
     >
       <DailyVerseCard />
       <ListGroup>
@@ -31,8 +37,18 @@ export function HomeScreen(): ReactElement {
       </ListGroup>
       <SectionTitle>{homeStrings.sections}</SectionTitle>
       <TileGrid>
-        <Tile icon={Search} tone="indigo" title={commonStrings.search} onPress={() => navigation.navigate('BibleSearch')} />
-        <Tile icon={Bookmark} tone="rose" title={bibleStrings.annotations.title} onPress={() => navigation.navigate('Annotations')} />
+        <Tile
+          icon={Search}
+          tone="indigo"
+          title={commonStrings.search}
+          onPress={() => navigation.navigate('BibleSearch')}
+        />
+        <Tile
+          icon={Bookmark}
+          tone="rose"
+          title={bibleStrings.annotations.title}
+          onPress={() => navigation.navigate('Annotations')}
+        />
       </TileGrid>
     </ScrollScreen>
   );

@@ -12,7 +12,11 @@ export function MoreScreen(): ReactElement {
   return (
     <ScrollScreen title={homeStrings.tabs.more}>
       <ListGroup>
-        <ListRow icon={Settings} title={settingsStrings.title} onPress={() => navigation.navigate('Settings')} />
+        <ListRow
+          icon={Settings}
+          title={settingsStrings.title}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </ListGroup>
     </ScrollScreen>
   );

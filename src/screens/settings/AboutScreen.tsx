@@ -10,7 +10,10 @@ import sources from '../../../content/sources.json';
 
 const strings = settingsStrings.about;
 
-const CREDITS = [...Object.values(sources), { title: strings.fonts, credit: strings.fontsCredit, licence: strings.fontsLicence }];
+const CREDITS = [
+  ...Object.values(sources),
+  { title: strings.fonts, credit: strings.fontsCredit, licence: strings.fontsLicence },
+];
 
 export function AboutScreen(): ReactElement {
   return (

@@ -14,7 +14,11 @@ const strings = settingsStrings.onboarding;
 
 export function OnboardingScreen(): ReactElement {
   return (
-    <ScrollScreen footer={<Button label={strings.start} onPress={() => updateSettings({ hasCompletedOnboarding: true })} />}>
+    <ScrollScreen
+      footer={
+        <Button label={strings.start} onPress={() => updateSettings({ hasCompletedOnboarding: true })} />
+      }
+    >
       <YStack paddingTop={20}>
         <AppText role="heading" variant="hero" color="primary" isCentered>
           {commonStrings.appName}

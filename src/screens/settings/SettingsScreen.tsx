@@ -12,8 +12,16 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={settingsStrings.title}>
       <ListGroup>
-        <ListRow icon={Type} title={settingsStrings.appearance} onPress={() => navigation.navigate('Appearance')} />
-        <ListRow icon={Info} title={settingsStrings.about.title} onPress={() => navigation.navigate('About')} />
+        <ListRow
+          icon={Type}
+          title={settingsStrings.appearance}
+          onPress={() => navigation.navigate('Appearance')}
+        />
+        <ListRow
+          icon={Info}
+          title={settingsStrings.about.title}
+          onPress={() => navigation.navigate('About')}
+        />
       </ListGroup>
     </ScrollScreen>
   );

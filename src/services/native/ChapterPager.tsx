@@ -6,7 +6,12 @@ import type { ChapterPagerProps } from '../chapterPager';
 /** The native pager mounts one view per page, so it holds a window of pages and not every chapter. */
 const WINDOW_RADIUS = 15;
 
-export function ChapterPager({ pageIndex, pageCount, onPageChange, renderPage }: ChapterPagerProps): ReactElement {
+export function ChapterPager({
+  pageIndex,
+  pageCount,
+  onPageChange,
+  renderPage,
+}: ChapterPagerProps): ReactElement {
   const pagerRef = useRef<PagerView>(null);
   const swipedPageIndex = useRef(pageIndex);
   const [centerIndex, setCenterIndex] = useState(pageIndex);

@@ -40,7 +40,10 @@ function loadStore(store: PersistedStore, rows: Row[]): Row[] {
   const unreadableRows: Row[] = [];
   for (const [key, text] of rows.filter(([rowKey]) => isRowOfStore(rowKey, store))) {
     try {
-      entries[key.slice(store.definition.name.length + 1)] = parseStoredValue(store.definition, JSON.parse(text));
+      entries[key.slice(store.definition.name.length + 1)] = parseStoredValue(
+        store.definition,
+        JSON.parse(text),
+      );
     } catch (error) {
       console.warn(`row "${key}" cannot be read`, error);
       unreadableRows.push([key, text]);

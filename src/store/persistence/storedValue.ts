@@ -17,7 +17,9 @@ export type StoreDefinition<T> = {
 export function parseStoredValue<T>(definition: StoreDefinition<T>, storedValue: unknown): T {
   const { version, data } = storedValueSchema.parse(storedValue);
   if (version !== definition.version) {
-    throw new Error(`version of store "${definition.name}" must be ${definition.version}, received ${version}`);
+    throw new Error(
+      `version of store "${definition.name}" must be ${definition.version}, received ${version}`,
+    );
   }
   return definition.schema.parse(data);
 }
