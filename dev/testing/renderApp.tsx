@@ -17,6 +17,8 @@ export async function renderApp(path, { packs = {}, entries = {}, serviceOverrid
   );
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(APP_LINK_PREFIX + path);
 
+  // Navigation animations run on timers, which `findBy` queries advance inside `act`.
+  jest.useFakeTimers();
   render(<App services={services} />);
   await screen.findAllByRole('heading');
   return services;

@@ -32,8 +32,8 @@ export function auditScreens(screens) {
 
 async function checkLayout(page, stateName) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  const { SCREENSHOT_DIRECTORY } = process.env;
-  if (SCREENSHOT_DIRECTORY) await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${stateName}.png` });
+  const directory = process.env.SCREENSHOT_DIRECTORY;
+  if (directory) await page.screenshot({ path: `${directory}/${stateName}.png` });
   expect.soft(await page.evaluate(findClippedTexts), `clipped text in ${stateName}`).toEqual([]);
 }
 

@@ -88,7 +88,7 @@ const dark: Palette = {
   mintBorder: '#3B7D6D',
   lemonFill: '#302F17',
   lemonBorder: '#7C7A35',
-  yellowHighlight: '#4D4210',
+  yellowHighlight: '#473D0C',
   greenHighlight: '#1F4423',
   blueHighlight: '#1A3B59',
   pinkHighlight: '#57223A',
