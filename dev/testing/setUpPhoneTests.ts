@@ -1,4 +1,7 @@
 import { configure } from '@testing-library/react-native';
+import './mocks/reminders';
+import './mocks/network';
+import './mocks/media';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
