@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { RootLayout } from './RootLayout';
+import { atlasRoutes } from './routes/atlas';
 import { bibleRoutes } from './routes/bible';
 import { calendarRoutes } from './routes/calendar';
 import { gamesRoutes } from './routes/games';
@@ -19,6 +20,7 @@ export const rootStack = createStackNavigator({
   screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: {
     Tabs: tabs,
+    ...atlasRoutes,
     ...bibleRoutes,
     ...calendarRoutes,
     ...gamesRoutes,
