@@ -24,7 +24,7 @@ export function BlockView({ block, showsTransliteration }: BlockViewProps): Reac
       return (
         <AppText
           role="heading"
-          variant="heading"
+          variant={block.isSubheading ? 'strong' : 'heading'}
           color="primary"
           style={{ paddingTop: 18, paddingBottom: 6 }}
         >

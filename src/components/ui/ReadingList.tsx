@@ -1,12 +1,13 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
+import type { NativeScrollEvent } from 'react-native';
 import { VirtualList } from './VirtualList';
 
 type ReadingListProps<T> = FlashListProps<T> & {
   /** The item at the top when the list mounts. Change the list's `key` to jump. */
   initialIndex: number;
-  /** Reports the item at the top as the user scrolls. */
-  onIndexChange(index: number): void;
+  /** Reports the item at the top, and whether the last item's end is on screen, when either changes. */
+  onIndexChange(index: number, hasReachedEnd: boolean): void;
 };
 
 /** An item with less than this height on screen counts as read. */
@@ -19,21 +20,29 @@ export function ReadingList<T>({
   ...listProps
 }: ReadingListProps<T>): ReactElement {
   const listRef = useRef<FlashListRef<T>>(null);
-  const reportedIndex = useRef(initialIndex);
+  const lastReport = useRef({ topIndex: initialIndex, hasReachedEnd: false });
 
-  function reportTopIndex(scrollOffset: number): void {
-    const topIndex = listRef.current ? findTopIndex(listRef.current, scrollOffset) : reportedIndex.current;
-    if (topIndex === reportedIndex.current) return;
-    reportedIndex.current = topIndex;
-    onIndexChange(topIndex);
+  function reportPosition({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    const list = listRef.current;
+    if (!list) return;
+
+    const topIndex = findTopIndex(list, contentOffset.y);
+    const endOffset = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+    const hasReachedEnd = contentOffset.y + layoutMeasurement.height >= endOffset;
+    if (topIndex === lastReport.current.topIndex && hasReachedEnd === lastReport.current.hasReachedEnd)
+      return;
+    lastReport.current = { topIndex, hasReachedEnd };
+    onIndexChange(topIndex, hasReachedEnd);
   }
 
   return (
     <VirtualList
+      // FlashList holds the visible text still while items above it change height only when items have keys.
+      keyExtractor={(_, index) => String(index)}
       {...listProps}
       ref={listRef}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      onScroll={({ nativeEvent }) => reportTopIndex(nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => reportPosition(nativeEvent)}
     />
   );
 }

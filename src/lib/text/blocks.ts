@@ -7,7 +7,7 @@ export type SpeakerRole = 'priest' | 'deacon' | 'people' | 'reader';
 
 /** The one text format of commentary, dictionary articles, saints, service books, hymns and the shelf. */
 export type Block =
-  | { type: 'heading'; text: string }
+  | { type: 'heading'; text: string; isSubheading?: boolean }
   | { type: 'paragraph'; content: Inline[]; transliteration?: string }
   | { type: 'rubric'; text: string }
   | { type: 'speaker'; role: SpeakerRole; text: string }

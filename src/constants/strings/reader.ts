@@ -1,0 +1,5 @@
+export const readerStrings = {
+  contents: 'الفهرس',
+  churchMode: 'وضع الكنيسة',
+  transliteration: 'قبطي معرّب',
+};
