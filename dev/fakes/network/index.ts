@@ -1,5 +1,5 @@
 import type { NetworkServices } from '@/services/network';
 
 export function createFakeNetworkServices(): NetworkServices {
-  return {};
+  return { getFirebase: () => null };
 }

@@ -2,5 +2,5 @@ import type { NetworkServices } from '@/services/network';
 import type { DevAddress } from '../../address';
 
 export function createPreviewNetworkServices(address: DevAddress): NetworkServices {
-  return {};
+  return { getFirebase: () => null };
 }
