@@ -41,9 +41,9 @@ export type ReadingFont = {
 export const READING_FONTS: ReadingFont[] = [
   { id: 1, name: 'نسخ', family: 'NotoNaskhArabic_400Regular', sizeFactor: 1, lineHeightFactor: 2 },
   { id: 2, name: 'أميري', family: 'Amiri_400Regular', sizeFactor: 1.05, lineHeightFactor: 2.2 },
-  { id: 3, name: 'شهرزاد', family: 'ScheherazadeNew_400Regular', sizeFactor: 1.05, lineHeightFactor: 2.15 },
+  { id: 3, name: 'شهرزاد', family: 'ScheherazadeNew_400Regular', sizeFactor: 1.05, lineHeightFactor: 2.3 },
   { id: 4, name: 'لطيف', family: 'Lateef_400Regular', sizeFactor: 1.35, lineHeightFactor: 1.65 },
-  { id: 5, name: 'مركزي', family: 'MarkaziText_400Regular', sizeFactor: 1.25, lineHeightFactor: 1.7 },
+  { id: 5, name: 'مركزي', family: 'MarkaziText_400Regular', sizeFactor: 1.25, lineHeightFactor: 1.8 },
   { id: 6, name: 'القاهرة', family: 'Cairo_400Regular', sizeFactor: 0.95, lineHeightFactor: 2.2 },
   { id: 7, name: 'كوفي', family: 'NotoKufiArabic_400Regular', sizeFactor: 0.9, lineHeightFactor: 2.3 },
   { id: 8, name: 'بلكس', family: INTERFACE_FONT, sizeFactor: 0.95, lineHeightFactor: 2.1 },

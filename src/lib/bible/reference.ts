@@ -16,16 +16,20 @@ const MAX_REFERENCE_LENGTH = 200;
 const LOCATION = String.raw`\d+(?:[ :.,،/]+\d+)?`;
 const REFERENCE_PATTERN = new RegExp(String.raw`^([1-3]?\D+)(${LOCATION})(?: ?[-‐–—−] ?(${LOCATION}))?$`);
 
+/** A single-line field joins a pasted quotation and its reference into one line. */
+const TRAILING_CITATION_PATTERN = /\(([^()\p{L}]*\p{L}[^()]*)\)$/u;
+
 export function parseReference(text: string): Passage | null {
   const analysis = analyzeReference(text);
   return analysis.status === 'valid' ? analysis.passage : null;
 }
 
-/** Parses a typed or pasted reference. Of several lines, such as a copied verse, it reads the last. */
+/** Parses a typed or pasted reference. Of a copied verse, it reads the reference at the end. */
 export function analyzeReference(text: string): ReferenceAnalysis {
   const lastLine = text.trim().split('\n').at(-1) ?? '';
+  const referenceText = TRAILING_CITATION_PATTERN.exec(lastLine)?.[1] ?? lastLine;
   const match =
-    lastLine.length <= MAX_REFERENCE_LENGTH && REFERENCE_PATTERN.exec(cleanReferenceText(lastLine));
+    referenceText.length <= MAX_REFERENCE_LENGTH && REFERENCE_PATTERN.exec(cleanReferenceText(referenceText));
   if (!match) return { status: 'notReference' };
 
   const [, bookName, startText, endText = ''] = match;
