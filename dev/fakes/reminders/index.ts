@@ -1,5 +1,6 @@
 import type { ReminderServices } from '@/services/reminders';
+import { createFakeNotifications } from './fakeNotifications';
 
 export function createFakeReminderServices(): ReminderServices {
-  return {};
+  return { notifications: createFakeNotifications() };
 }

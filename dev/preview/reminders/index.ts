@@ -1,5 +1,6 @@
 import type { ReminderServices } from '@/services/reminders';
+import { createFakeNotifications } from '../../fakes/reminders/fakeNotifications';
 
 export function createPreviewReminderServices(): ReminderServices {
-  return {};
+  return { notifications: createFakeNotifications() };
 }

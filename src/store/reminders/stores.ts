@@ -1,3 +1,4 @@
 import type { PersistedStore } from '../persistence/database';
+import { notificationPreferencesStore } from './preferences';
 
-export const REMINDERS_STORES: PersistedStore[] = [];
+export const REMINDERS_STORES: PersistedStore[] = [notificationPreferencesStore];

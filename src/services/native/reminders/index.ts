@@ -1,5 +1,6 @@
 import type { ReminderServices } from '../../reminders';
+import { createNotifications } from './notifications';
 
 export function createNativeReminderServices(): ReminderServices {
-  return {};
+  return { notifications: createNotifications() };
 }
