@@ -1,0 +1,70 @@
+import { formatPassageId, type Passage } from '@/lib/bible/passage';
+import { formatReference } from '@/lib/bible/referenceFormat';
+import type { Inline } from '@/lib/text/blocks';
+import type { TextRun } from './html';
+import { formatArticleText } from './typography';
+
+/** Splits a label into leading punctuation, its words and numbers, and trailing punctuation. */
+const LABEL_PATTERN = /^([^\p{L}\p{N}]*)(.*?)([^\p{L}\p{M}\p{N}]*)$/su;
+
+/** Numbers that include a `chapter:verse` pair. */
+const LOCATION_PATTERN = /\p{N}[\p{N}\s،–-]*\u200F:[\p{N}\s\u200F:،–-]*(?<=\p{N})/u;
+
+export function convertRunsToInlines(runs: TextRun[]): Inline[] {
+  const inlines: Inline[] = [];
+  for (const inline of mergeRuns(runs).flatMap(convertRun)) {
+    const previousInline = inlines.at(-1);
+    if (typeof inline === 'string' && typeof previousInline === 'string') {
+      inlines[inlines.length - 1] = (previousInline + inline).replaceAll('  ', ' ');
+    } else {
+      inlines.push(inline);
+    }
+  }
+  return inlines.map(trimOuterInline).filter((inline) => inline !== '');
+}
+
+/** Joins neighbours that have the same target. The source also splits one range into two links at its dash. */
+function mergeRuns(runs: TextRun[]): TextRun[] {
+  const mergedRuns: TextRun[] = [];
+  runs.forEach((run, index) => {
+    const previousRun = mergedRuns.at(-1);
+    const isSeparator = /^[\s:–-]*$/.test(run.text);
+    const continuingRun = isSeparator ? (runs[index + 1] ?? run) : run;
+    if (previousRun && getTargetKey(previousRun) === getTargetKey(continuingRun))
+      previousRun.text += run.text;
+    else mergedRuns.push({ ...run });
+  });
+  return mergedRuns;
+}
+
+function getTargetKey(run: TextRun): string {
+  return run.passages.map(formatPassageId).join();
+}
+
+function convertRun({ text, passages }: TextRun): Inline[] {
+  const formattedText = formatArticleText(text);
+  if (passages.length === 0) return [formattedText];
+
+  const [, prefix, label, suffix] = LABEL_PATTERN.exec(formattedText) ?? [];
+  return label ? [prefix, ...createLinks(label, passages), suffix] : [formattedText];
+}
+
+/** A label may be written `verse:chapter`, so its numbers are replaced with those of its targets. */
+function createLinks(label: string, passages: Passage[]): Inline[] {
+  const location = LOCATION_PATTERN.exec(label);
+  if (!location) return [{ text: label, passageId: formatPassageId(passages[0]) }];
+
+  const leadingWords = label.slice(0, location.index);
+  const links = passages.flatMap((passage, index): Inline[] => {
+    const passageId = formatPassageId(passage);
+    const numbers = formatReference(passage).replace(/^\P{N}+/u, '');
+    return index === 0 ? [{ text: leadingWords + numbers, passageId }] : ['، ', { text: numbers, passageId }];
+  });
+  return [...links, label.slice(location.index + location[0].length)];
+}
+
+function trimOuterInline(inline: Inline, index: number, inlines: Inline[]): Inline {
+  if (typeof inline !== 'string') return inline;
+  const text = index === 0 ? inline.trimStart() : inline;
+  return index === inlines.length - 1 ? text.trimEnd() : text;
+}
