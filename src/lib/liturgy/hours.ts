@@ -22,6 +22,9 @@ export const HOURS: Record<HourId, Hour> = {
   midnight: { name: 'نصف الليل', title: 'صلاة نصف الليل', defaultTime: '00:00' },
 };
 
+/** The monks' prayer between Compline and Midnight. It has no set time. */
+export const VEIL = { id: 'veil', name: 'الستار', title: 'صلاة الستار' } as const;
+
 /** Prime is prayed on waking, so it is offered before its default time. */
 const PRIME_START_HOUR = 4;
 

@@ -21,3 +21,8 @@ export function getInlineText(inline: Inline): string {
 export function getBlockText(block: Block): string {
   return block.type === 'paragraph' ? block.content.map(getInlineText).join('') : block.text;
 }
+
+/** Turns a heading into a subheading, for text that is placed inside a section of another document. */
+export function demoteHeading(block: Block): Block {
+  return block.type === 'heading' ? { ...block, isSubheading: true } : block;
+}
