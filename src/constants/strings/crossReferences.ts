@@ -1,0 +1,9 @@
+import { formatCount } from '@/lib/text/plural';
+
+export const crossReferenceStrings = {
+  title: 'الشواهد',
+  empty: 'لا توجد شواهد لهذا النص',
+  emptyHint: 'ارجع واختر آية أخرى، أو ضمّ إليها الآيات التالية.',
+  formatReferenceCount: (count: number): string =>
+    formatCount(count, { one: 'شاهد واحد', two: 'شاهدان', few: 'شواهد', many: 'شاهدًا', other: 'شاهد' }),
+};

@@ -1,0 +1,6 @@
+export const topicStrings = {
+  title: 'آيات حسب الموضوع',
+  search: 'ابحث عن موضوع',
+  noMatches: 'لا يوجد موضوع بهذا الاسم',
+  noMatchesHint: 'جرّب كلمة أخرى، أو ابحث عنها في نص الكتاب.',
+};
