@@ -20,7 +20,7 @@ export function cleanServiceText(text: string): string {
   return formatDigits(cleanText.trim());
 }
 
-/** Replaces each fault in every string of `source`. Throws for a fault that the source does not contain. */
+/** Replaces each fault in the JSON text of `source`. Throws for a fault that the source does not contain. */
 export function applyCorrections<T>(source: T, corrections: Corrections): T {
   let json = JSON.stringify(source);
   for (const [fault, replacement] of Object.entries(corrections)) {
