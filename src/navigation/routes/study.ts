@@ -1,1 +1,5 @@
-export const studyRoutes = {};
+import { CommentaryScreen } from '@/screens/commentary/CommentaryScreen';
+
+export const studyRoutes = {
+  Commentary: { screen: CommentaryScreen, linking: 'commentary/:passageId' },
+};

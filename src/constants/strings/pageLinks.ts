@@ -1,0 +1,1 @@
+export const pageLinkStrings = { previous: 'السابق', next: 'التالي' };
