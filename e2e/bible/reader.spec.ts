@@ -74,7 +74,7 @@ test('opening a chapter reads one book file', async ({ page }) => {
   await openApp(page, '/bible');
   await expect(page.getByTestId('verse-1')).toBeVisible();
 
-  expect(bookPaths).toEqual(['bible/book_40.pack']);
+  expect(bookPaths).toEqual(['bible/book_40_0.pack']);
 });
 
 test('says so when the Bible pack is missing', async ({ page }) => {

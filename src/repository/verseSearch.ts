@@ -5,7 +5,7 @@ import { type SearchCorpus, searchCorpus } from '@/lib/search/corpus';
 import { buildDiacriticPatterns } from '@/lib/search/diacriticPatterns';
 import { parseSearchQuery } from '@/lib/search/query';
 import type { PackReader } from '@/services/packReader';
-import { readBookFile, type Verse } from './verses';
+import { readChapters, type Verse } from './verses';
 
 export const VERSE_PAGE_SIZE = 50;
 
@@ -45,11 +45,10 @@ export async function readVersesByIndex(
   verseIndexes: number[],
 ): Promise<FoundVerse[]> {
   const locations = verseIndexes.map(getVerseLocation);
-  const books = [...new Set(locations.map(({ book }) => book))];
-  const bookFiles = await Promise.all(books.map((book) => readBookFile(packReader, book)));
+  const chapters = await readChapters(packReader, locations);
 
-  return locations.map((location) => {
-    const { title, verses } = bookFiles[books.indexOf(location.book)][location.chapter - 1];
+  return locations.map((location, index) => {
+    const { title, verses } = chapters[index];
     const verse = { ...location, text: verses[location.verse - 1] };
     return title && location.verse === 1 ? { ...verse, title } : verse;
   });

@@ -10,7 +10,7 @@ it('reads one file to open a chapter', async () => {
 
   await readChapterVerses(createPackReader([{ ...source, readText }]), 43, 3);
 
-  expect(readText.mock.calls).toEqual([['bible/book_43.pack']]);
+  expect(readText.mock.calls).toEqual([['bible/book_43_0.pack']]);
 });
 
 it('names the valid range when the chapter does not exist', async () => {

@@ -1,5 +1,5 @@
-import { type BibleBookFile, getBookFileName } from '@/lib/bible/biblePack';
-import { assertChapterExists } from '@/lib/bible/books';
+import { type BibleChapter, type BibleFile, getBibleFileName } from '@/lib/bible/biblePack';
+import { assertChapterExists, type ChapterLocation, CHAPTERS } from '@/lib/bible/books';
 import {
   formatPassageId,
   isValidPassage,
@@ -13,8 +13,24 @@ export type ChapterVerses = { title?: string; verses: { verse: number; text: str
 
 export type Verse = VerseLocation & { text: string };
 
-export function readBookFile(packReader: PackReader, book: number): Promise<BibleBookFile> {
-  return packReader.readJson('bible', getBookFileName(book));
+/** Returns the chapter of each location, and reads each file once. */
+export async function readChapters(
+  packReader: PackReader,
+  locations: ChapterLocation[],
+): Promise<BibleChapter[]> {
+  const fileNames = locations.map(getBibleFileName);
+  const files: Record<string, BibleFile> = {};
+  await Promise.all(
+    [...new Set(fileNames)].map(async (fileName) => {
+      files[fileName] = await packReader.readJson('bible', fileName);
+    }),
+  );
+  return locations.map(({ chapter }, index) => files[fileNames[index]][chapter]);
+}
+
+export function readBookFile(packReader: PackReader, book: number): Promise<BibleChapter[]> {
+  const locations = CHAPTERS.filter((location) => location.book === book);
+  return readChapters(packReader, locations);
 }
 
 export async function readChapterVerses(
@@ -23,7 +39,7 @@ export async function readChapterVerses(
   chapter: number,
 ): Promise<ChapterVerses> {
   assertChapterExists(book, chapter);
-  const chapterData = (await readBookFile(packReader, book))[chapter - 1];
+  const [chapterData] = await readChapters(packReader, [{ book, chapter }]);
   return { ...chapterData, verses: chapterData.verses.map((text, index) => ({ verse: index + 1, text })) };
 }
 
@@ -32,10 +48,11 @@ export async function readPassageVerses(packReader: PackReader, passage: Passage
   if (!isValidPassage(passage)) {
     throw new RangeError(`passage must contain only existing verses, received ${formatPassageId(passage)}`);
   }
-  const chapters = await readBookFile(packReader, passage.book);
-  return listVerseLocations(passage).map((location) => ({
+  const locations = listVerseLocations(passage);
+  const chapters = await readChapters(packReader, locations);
+  return locations.map((location, index) => ({
     ...location,
-    text: chapters[location.chapter - 1].verses[location.verse - 1],
+    text: chapters[index].verses[location.verse - 1],
   }));
 }
 

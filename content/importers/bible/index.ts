@@ -30,7 +30,7 @@ export const importer: PackImporter = {
     BOOK_ORDER.forEach((book) => assertVerseCounts(book, chaptersByBook[book]));
     return {
       recordCount: verseCounts.flat().reduce((sum, count) => sum + count),
-      files: buildBiblePackFiles((book) => chaptersByBook[book]),
+      files: buildBiblePackFiles(({ book, chapter }) => chaptersByBook[book][chapter - 1]),
     };
   },
 };

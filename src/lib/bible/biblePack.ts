@@ -1,24 +1,34 @@
 import { buildSearchCorpus } from '../search/corpus';
-import { BOOK_ORDER } from './books';
+import { type ChapterLocation, CHAPTERS } from './books';
 
 /** `verses[0]` is verse 1. `title` is a psalm's heading. */
 export type BibleChapter = { title?: string; verses: string[] };
 
-export type BibleBookFile = BibleChapter[];
+/** Consecutive chapters of one book, by chapter number. */
+export type BibleFile = Record<number, BibleChapter>;
 
 export const BIBLE_CORPUS_FILE_NAME = 'search';
 
-export function getBookFileName(book: number): string {
-  return `book_${book}`;
+/** Keeps each file small, because a list of search results or cross-references reads many of them. */
+const CHAPTERS_PER_FILE = 10;
+
+export function getBibleFileName({ book, chapter }: ChapterLocation): string {
+  return `book_${book}_${Math.floor((chapter - 1) / CHAPTERS_PER_FILE)}`;
 }
 
 /** Returns the files of the `bible` pack. The corpus has one document per verse, in reading order. */
-export function buildBiblePackFiles(getChapters: (book: number) => BibleBookFile): Record<string, unknown> {
-  const searchDocuments = BOOK_ORDER.flatMap(getChapters).flatMap(({ title = '', verses }) =>
-    verses.map((text, index) => (index === 0 ? `${title} ${text}` : text)),
-  );
-  return {
-    ...Object.fromEntries(BOOK_ORDER.map((book) => [getBookFileName(book), getChapters(book)])),
-    [BIBLE_CORPUS_FILE_NAME]: buildSearchCorpus(searchDocuments),
-  };
+export function buildBiblePackFiles(
+  getChapter: (location: ChapterLocation) => BibleChapter,
+): Record<string, unknown> {
+  const files: Record<string, BibleFile> = {};
+  const searchDocuments: string[] = [];
+  for (const location of CHAPTERS) {
+    const chapter = getChapter(location);
+    const fileName = getBibleFileName(location);
+    files[fileName] = { ...files[fileName], [location.chapter]: chapter };
+
+    const [firstVerse, ...otherVerses] = chapter.verses;
+    searchDocuments.push(`${chapter.title ?? ''} ${firstVerse}`, ...otherVerses);
+  }
+  return { ...files, [BIBLE_CORPUS_FILE_NAME]: buildSearchCorpus(searchDocuments) };
 }
