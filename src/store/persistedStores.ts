@@ -2,7 +2,7 @@ import { annotationsStore, noteDraftsStore } from './annotations';
 import { biblePositionStore } from './biblePosition';
 import type { PersistedStore } from './persistence/database';
 import { GAMES_STORES } from './games/stores';
-import { HYMNS_STORES } from './hymns/stores';
+import { hymnFavoritesStore } from './hymns/favorites';
 import { LITURGY_STORES } from './liturgy/stores';
 import { MEDIA_STORES } from './media/stores';
 import { NETWORK_STORES } from './network/stores';
@@ -17,7 +17,7 @@ export const PERSISTED_STORES: PersistedStore[] = [
   noteDraftsStore,
   settingsStore,
   ...GAMES_STORES,
-  ...HYMNS_STORES,
+  hymnFavoritesStore,
   ...LITURGY_STORES,
   ...MEDIA_STORES,
   ...NETWORK_STORES,

@@ -41,7 +41,7 @@ export function PassageCard({
             {reference}
           </AppText>
           <ReadingText scale={0.9} numberOfLines={maxLineCount}>
-            {query ? <MarkedHits text={displayedText} query={query} /> : displayedText}
+            <MarkedHits text={displayedText} query={query} />
           </ReadingText>
         </Touchable>
         {action}
