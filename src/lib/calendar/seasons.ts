@@ -34,3 +34,8 @@ const SEASONS: Season[] = [
 export function findSeason(day: ChurchDay): Season | undefined {
   return SEASONS.find((season) => season.occursOn(day));
 }
+
+/** The Liturgy omits the Synaxarium in Holy Week and the Holy Fifty. */
+export function isSynaxariumRead(day: ChurchDay): boolean {
+  return !isInHolyWeek(day) && !isInHolyFifty(day);
+}

@@ -1,0 +1,14 @@
+import { formatCount } from '@/lib/text/plural';
+
+export const synaxariumStrings = {
+  title: 'السنكسار',
+  today: 'سنكسار اليوم',
+  searchField: 'ابحث عن قديس أو تذكار',
+  noResults: 'لا توجد سير مطابقة',
+  noResultsHint: 'جرّب الاسم وحده دون لقب، أو اكتب أوله فقط.',
+  notReadAloud: 'لا يُقرأ السنكسار في القداس في أسبوع الآلام والخماسين.',
+  nextSaint: 'وفي هذا اليوم أيضًا',
+  formatLifeMatch: (copticDate: string): string => `${copticDate}، ورد في نص السيرة`,
+  formatLifeCount: (count: number): string =>
+    formatCount(count, { one: 'سيرة واحدة', two: 'سيرتان', few: 'سير', many: 'سيرة' }),
+};
