@@ -21,5 +21,6 @@ export const COLLECTIONS = {
   feastNews: 'feastNews',
   contentVersions: 'contentVersions',
   signInAttempts: 'signInAttempts',
+  authorizationCodes: 'authorizationCodes',
   rateLimits: 'rateLimits',
 } as const;

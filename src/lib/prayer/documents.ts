@@ -6,6 +6,14 @@ export const VISIBLE_REQUEST_STATUSES = ['open', 'answered'] as const;
 
 export type RequestStatus = (typeof VISIBLE_REQUEST_STATUSES)[number] | 'hidden';
 
+export const EMPTY_REACTION_COUNTS: Record<ReactionEmoji, number> = {
+  '🙏': 0,
+  '❤️': 0,
+  '😢': 0,
+  '🕊️': 0,
+  '✨': 0,
+};
+
 /** Both fields are absent from whatever an anonymous author writes on their request. */
 export type AuthorIdentity = { authorUid?: string; authorDisplayName?: string };
 
@@ -48,10 +56,10 @@ export type RequestUpdateDocument = { body: string; createdAt: StoredTimestamp }
  * `users/{uid}/follows/{requestId}`, written by the app with server timestamps.
  * The request has an unseen update when its `lastUpdateAt` is later than `seenAt`.
  */
-export type FollowDocument = { createdAt: StoredTimestamp; seenAt: StoredTimestamp };
+export type FollowDocument = { requestId: string; createdAt: StoredTimestamp; seenAt: StoredTimestamp };
 
 /** `users/{uid}/blockedUsers/{blockedUid}`, written by the app with a server timestamp. */
-export type BlockedUserDocument = { displayName: string; createdAt: StoredTimestamp };
+export type BlockedUserDocument = { blockedUid: string; displayName: string; createdAt: StoredTimestamp };
 
 /** `reports/{reportId}`. It copies the text, because an editor cannot read hidden or private requests. */
 export type ReportDocument = {

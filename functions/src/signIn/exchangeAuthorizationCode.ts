@@ -1,0 +1,45 @@
+import { getAuth } from 'firebase-admin/auth';
+import { Timestamp } from 'firebase-admin/firestore';
+import { findOrCreateAuthUser } from '../account/authUsers';
+import { adminApp, database, getCollection } from '../shared/database';
+import { defineGuestCallable } from '../shared/defineCallable';
+import { RefusalError } from '../shared/refusalError';
+import type { AuthorizationCodeDocument } from '../shared/serverDocuments';
+import { hashText } from '../shared/tokens';
+
+/** The first use spends the code, whether or not its verifier is right. */
+function consumeAuthorizationCode(authorizationCode: string): Promise<AuthorizationCodeDocument | undefined> {
+  return database.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(
+      getCollection('authorizationCodes').doc(hashText(authorizationCode)),
+    );
+    if (snapshot.exists) transaction.delete(snapshot.ref);
+    return snapshot.data();
+  });
+}
+
+function ensureUserDocument(uid: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const user = await transaction.get(getCollection('users').doc(uid));
+    if (!user.exists) transaction.create(user.ref, { displayName: null, createdAt: Timestamp.now() });
+  });
+}
+
+export const exchangeAuthorizationCode = defineGuestCallable(
+  'exchangeAuthorizationCode',
+  async ({ authorizationCode, codeVerifier }) => {
+    const grant = await consumeAuthorizationCode(authorizationCode);
+    if (
+      !grant ||
+      grant.expiresAt.toMillis() <= Date.now() ||
+      grant.codeChallenge !== hashText(codeVerifier)
+    ) {
+      const message = 'authorizationCode is unknown, used or expired, or codeVerifier does not match it';
+      throw new RefusalError('invalidAuthorizationCode', message);
+    }
+
+    const uid = await findOrCreateAuthUser(grant.email);
+    await ensureUserDocument(uid);
+    return { customToken: await getAuth(adminApp).createCustomToken(uid) };
+  },
+);
