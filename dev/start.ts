@@ -4,7 +4,7 @@ import { buildPacks } from '../content/packBuilder';
 import { PACKS_DIRECTORY } from '../content/paths';
 import { runCommand } from '../content/runCommand';
 import { getDevAddress, LOOPBACK_HOST } from './address';
-import { BACKEND_STARTERS } from './backend';
+import { SEEDED_BACKEND_STARTERS } from './backend';
 import { BASE_PORT } from './environment';
 import { runNodeProgram } from './runNodeProgram';
 import { startAssetServer } from './servers/assetServer';
@@ -29,7 +29,7 @@ runCommand(async () => {
   const address = getDevAddress(target === 'phone' ? findLocalNetworkHost() : LOOPBACK_HOST, BASE_PORT);
   await buildPacks({ outputDirectory: PACKS_DIRECTORY });
 
-  await runWithServers(address, [startAssetServer, ...BACKEND_STARTERS], (signal) => {
+  await runWithServers(address, [startAssetServer, ...SEEDED_BACKEND_STARTERS], (signal) => {
     if (target === 'preview') console.log(`Preview: http://${address.host}:${address.ports.app}`);
     return runNodeProgram(
       'expo/bin/cli',
