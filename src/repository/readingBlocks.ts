@@ -5,12 +5,21 @@ import { formatReference } from '@/lib/bible/referenceFormat';
 import { getChurchDay } from '@/lib/calendar/churchDay';
 import { isSynaxariumRead } from '@/lib/calendar/seasons';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import type { Reading, ServiceId } from '@/lib/lectionary/readings';
+import {
+  listServiceIds,
+  listServiceReadings,
+  type Reading,
+  selectServiceId,
+  type ServiceId,
+} from '@/lib/lectionary/readings';
 import type { Block } from '@/lib/text/blocks';
 import type { PackReader } from '@/services/packReader';
 import { loadReadings } from './lectionary';
 import { loadSynaxariumBlocks } from './synaxarium';
 import { readPassageVerses } from './verses';
+
+/** `serviceIds` are all the services of the day, and `blocks` are the text of `serviceId`. */
+export type ServiceText = { date: IsoDate; serviceIds: ServiceId[]; serviceId: ServiceId; blocks: Block[] };
 
 /** Returns a line of references and then the verses, with a rubric at each new chapter and no heading. */
 export async function loadReadingBlocks(packReader: PackReader, { passages }: Reading): Promise<Block[]> {
@@ -27,12 +36,14 @@ export async function loadReadingBlocks(packReader: PackReader, { passages }: Re
 }
 
 /** Returns the full text of one service, each reading under a heading. The Synaxarium follows the Acts. */
-export async function loadServiceBlocks(
+export async function loadServiceText(
   packReader: PackReader,
   isoDate: IsoDate,
-  serviceId: ServiceId,
-): Promise<Block[]> {
-  const readings = (await loadReadings(packReader, isoDate)).filter(({ service }) => service === serviceId);
+  requestedServiceId?: string,
+): Promise<ServiceText> {
+  const readings = await loadReadings(packReader, isoDate);
+  const serviceIds = listServiceIds(readings);
+  const serviceId = selectServiceId(serviceIds, requestedServiceId);
   const hasSynaxarium = serviceId === 'liturgy' && isSynaxariumRead(getChurchDay(isoDate));
 
   async function loadSection(reading: Reading): Promise<Block[]> {
@@ -45,7 +56,8 @@ export async function loadServiceBlocks(
     return blocks;
   }
 
-  return (await Promise.all(readings.map(loadSection))).flat();
+  const sections = await Promise.all(listServiceReadings(readings, serviceId).map(loadSection));
+  return { date: isoDate, serviceIds, serviceId, blocks: sections.flat() };
 }
 
 function createReferenceBlock(passages: Passage[]): Block {

@@ -1,7 +1,7 @@
 import { getBookName } from '@/lib/bible/books';
 import { formatWeekday } from '@/lib/calendar/dateFormat';
 import { addDaysToIsoDate, type IsoDate } from '@/lib/dates/isoDate';
-import type { Reading, ReadingKind, ServiceId } from '@/lib/lectionary/readings';
+import { isEveService, type Reading, type ReadingKind, type ServiceId } from '@/lib/lectionary/readings';
 
 const SERVICE_NAMES: Record<ServiceId, string> = {
   vespers: 'عشية',
@@ -35,19 +35,18 @@ const KIND_NAMES: Record<ReadingKind, string> = {
 
 function formatServiceName(serviceId: ServiceId, isoDate: IsoDate): string {
   const name = SERVICE_NAMES[serviceId];
-  return serviceId.startsWith('eveHour')
-    ? `${name} من ليلة ${formatWeekday(addDaysToIsoDate(isoDate, 1))}`
-    : name;
+  return isEveService(serviceId) ? `${name} من ليلة ${formatWeekday(addDaysToIsoDate(isoDate, 1))}` : name;
 }
 
 export const lectionaryStrings = {
   title: 'القطمارس',
   readings: 'القراءات',
   todayReadings: 'قراءات اليوم',
+  previousService: 'الصلاة السابقة',
+  nextService: 'الصلاة التالية',
   chooseService: 'اختر الصلاة',
   openEveningService: 'اقرأها',
   formatServiceName,
-  formatNextService: (serviceName: string): string => `التالي: ${serviceName}`,
   formatEveningOffer: (nextDate: IsoDate, serviceId: ServiceId): string =>
     `تصلّي الكنيسة هذا المساء ${serviceId === 'vespers' ? 'عشية' : 'ليلة'} ${formatWeekday(nextDate)}`,
   /** A service can have several prophecies and Gospels, so their titles name the book. */

@@ -1,3 +1,5 @@
+import type { CopticMonthDay } from '@/lib/calendar/copticDate';
+import { formatCopticMonthDay } from '@/lib/calendar/dateFormat';
 import { formatCount } from '@/lib/text/plural';
 
 export const synaxariumStrings = {
@@ -6,8 +8,7 @@ export const synaxariumStrings = {
   searchField: 'ابحث عن قديس أو تذكار',
   noResults: 'لا توجد سير مطابقة',
   noResultsHint: 'جرّب الاسم وحده دون لقب، أو اكتب أوله فقط.',
-  notReadAloud: 'لا يُقرأ السنكسار في القداس في أسبوع الآلام والخماسين.',
-  nextSaint: 'وفي هذا اليوم أيضًا',
+  formatDayTitle: (copticDate: CopticMonthDay): string => `سنكسار ${formatCopticMonthDay(copticDate)}`,
   formatLifeMatch: (copticDate: string): string => `${copticDate}، ورد في نص السيرة`,
   formatLifeCount: (count: number): string =>
     formatCount(count, { one: 'سيرة واحدة', two: 'سيرتان', few: 'سير', many: 'سيرة' }),

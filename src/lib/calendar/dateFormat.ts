@@ -1,6 +1,7 @@
 import { getWeekday, type IsoDate } from '../dates/isoDate';
 import { formatDigits } from '../text/digits';
 import type { CopticDate, CopticMonthDay } from './copticDate';
+import type { GregorianMonth } from './monthGrid';
 
 /** Index 0 is Sunday. */
 export const WEEKDAY_NAMES = ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'];
@@ -65,4 +66,17 @@ export function formatCopticMonthDay({ month, day }: CopticMonthDay): string {
 /** «١ توت ١٧٤٢» */
 export function formatCopticDate(copticDate: CopticDate): string {
   return `${formatCopticMonthDay(copticDate)} ${formatDigits(copticDate.year)}`;
+}
+
+/** «سبتمبر ٢٠٢٥» */
+export function formatGregorianMonth({ year, month }: GregorianMonth): string {
+  return `${GREGORIAN_MONTH_NAMES[month - 1]} ${formatDigits(year)}`;
+}
+
+/** «كيهك – طوبة ١٧٤٣», or across a new year «مسرى ١٧٤١ – توت ١٧٤٢» */
+export function formatCopticMonthRange(first: CopticDate, last: CopticDate): string {
+  const firstYear = first.year === last.year ? '' : ` ${first.year}`;
+  return formatDigits(
+    `${COPTIC_MONTH_NAMES[first.month - 1]}${firstYear} – ${COPTIC_MONTH_NAMES[last.month - 1]} ${last.year}`,
+  );
 }

@@ -38,3 +38,14 @@ it.each([
 ])('names the occasion of %s', (isoDate, expected) => {
   expect(getOccasionName(getChurchDay(isoDate))).toBe(expected);
 });
+
+it('names a running fast once among the occasions of the coming year', () => {
+  expect(listRanges('nativityFast', '2025-12-15')).toEqual([['2025-11-25', '2026-01-06']]);
+});
+
+it('lists both feasts of the Cross in the coming year', () => {
+  expect(listRanges('cross', '2025-12-15')).toEqual([
+    ['2026-03-19', '2026-03-19'],
+    ['2026-09-27', '2026-09-29'],
+  ]);
+});

@@ -2,6 +2,7 @@ import { getEpochDay, type IsoDate } from '../dates/isoDate';
 import { type ChurchDay, convertEpochDayToChurchDay, getChurchDay } from './churchDay';
 import { type Fast, findFast, listAnnualFasts } from './fasts';
 import { type Feast, type FeastRank, listAnnualFeasts } from './feasts';
+import { type GregorianMonth, listMonthDays } from './monthGrid';
 import { findSeason } from './seasons';
 
 /** One occurrence of an annual feast or fast, however many days it lasts. */
@@ -27,7 +28,7 @@ function findBoundaryDay(observance: Feast | Fast, day: ChurchDay, step: 1 | -1)
 }
 
 /** `observance` must occur on `day`. */
-export function createOccasion(observance: Feast | Fast, day: ChurchDay): Occasion {
+function createOccasion(observance: Feast | Fast, day: ChurchDay): Occasion {
   return {
     id: observance.id,
     name: observance.name,
@@ -37,20 +38,26 @@ export function createOccasion(observance: Feast | Fast, day: ChurchDay): Occasi
   };
 }
 
-/** Lists, by first day, the occasions that overlap the `dayCount` days from `startDate`. */
+/** Lists, by first day, the first occurrence of each feast and fast in the `dayCount` days from `startDate`. */
 export function listOccasions(startDate: IsoDate, dayCount = DAYS_PER_YEAR): Occasion[] {
   const startEpochDay = getEpochDay(startDate);
-  const occasions: Occasion[] = [];
-  let previousObservances: (Feast | Fast)[] = [];
+  const occasions = new Map<Feast | Fast, Occasion>();
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     const day = convertEpochDayToChurchDay(startEpochDay + dayIndex);
-    const observances = [...listAnnualFeasts(day), ...listAnnualFasts(day)];
-    for (const observance of observances) {
-      if (!previousObservances.includes(observance)) occasions.push(createOccasion(observance, day));
+    for (const observance of [...listAnnualFeasts(day), ...listAnnualFasts(day)]) {
+      if (!occasions.has(observance)) occasions.set(observance, createOccasion(observance, day));
     }
-    previousObservances = observances;
   }
-  return occasions.sort((first, second) => first.firstDay.epochDay - second.firstDay.epochDay);
+  return [...occasions.values()].sort((first, second) => first.firstDay.epochDay - second.firstDay.epochDay);
+}
+
+export function listMonthOccasions(month: GregorianMonth): Occasion[] {
+  const days = listMonthDays(month);
+  return listOccasions(days[0].date, days.length);
+}
+
+export function countDaysUntilOccasion(isoDate: IsoDate, { firstDay }: Occasion): number {
+  return firstDay.epochDay - getEpochDay(isoDate);
 }
 
 /** Returns the first annual feast that begins after `isoDate`. */

@@ -27,6 +27,20 @@ export function listServiceIds(readings: Reading[]): ServiceId[] {
   return [...new Set(readings.map(({ service }) => service))];
 }
 
+export function listServiceReadings(readings: Reading[], serviceId: ServiceId): Reading[] {
+  return readings.filter(({ service }) => service === serviceId);
+}
+
+/** Falls back to the Liturgy, and on a day without one to the first service. */
+export function selectServiceId(serviceIds: ServiceId[], requestedServiceId?: string): ServiceId {
+  const defaultServiceId = serviceIds.includes('liturgy') ? 'liturgy' : serviceIds[0];
+  return serviceIds.find((id) => id === requestedServiceId) ?? defaultServiceId;
+}
+
+export function isEveService(serviceId: ServiceId): boolean {
+  return serviceId.startsWith('eveHour');
+}
+
 export function findGospel(readings: Reading[], serviceId: ServiceId): Reading | undefined {
   return readings.find(({ service, kind }) => service === serviceId && kind === 'gospel');
 }

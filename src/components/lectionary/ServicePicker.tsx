@@ -1,0 +1,64 @@
+import { YStack } from '@tamagui/stacks';
+import { type ReactElement, useState } from 'react';
+import { Stepper } from '@/components/calendar/Stepper';
+import { ListRow } from '@/components/ui/ListRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { SCREEN_MARGIN } from '@/constants/layout';
+import { lectionaryStrings } from '@/constants/strings/lectionary';
+import type { IsoDate } from '@/lib/dates/isoDate';
+import type { ServiceId } from '@/lib/lectionary/readings';
+
+const MAX_SEGMENT_COUNT = 3;
+
+export type ServicePickerProps = {
+  date: IsoDate;
+  serviceIds: ServiceId[];
+  serviceId: ServiceId;
+  onChange(serviceId: ServiceId): void;
+};
+
+/** Segments on an ordinary day, and a stepper for the many hours of a day of Holy Week. */
+export function ServicePicker({ date, serviceIds, serviceId, onChange }: ServicePickerProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const names = Object.fromEntries(
+    serviceIds.map((id) => [id, lectionaryStrings.formatServiceName(id, date)]),
+  ) as Record<ServiceId, string>;
+  if (serviceIds.length <= MAX_SEGMENT_COUNT) {
+    return <SegmentedControl labels={names} value={serviceId} onChange={onChange} />;
+  }
+
+  function selectService(id: ServiceId): void {
+    setIsSheetOpen(false);
+    onChange(id);
+  }
+
+  const index = serviceIds.indexOf(serviceId);
+  return (
+    <>
+      <Stepper
+        title={names[serviceId]}
+        previous={{
+          label: lectionaryStrings.previousService,
+          onPress: () => onChange(serviceIds[index - 1]),
+          disabled: index === 0,
+        }}
+        next={{
+          label: lectionaryStrings.nextService,
+          onPress: () => onChange(serviceIds[index + 1]),
+          disabled: index === serviceIds.length - 1,
+        }}
+        choose={{ label: lectionaryStrings.chooseService, onPress: () => setIsSheetOpen(true) }}
+      />
+      {isSheetOpen && (
+        <Sheet title={lectionaryStrings.chooseService} onClose={() => setIsSheetOpen(false)}>
+          <YStack marginHorizontal={-SCREEN_MARGIN}>
+            {serviceIds.map((id) => (
+              <ListRow key={id} title={names[id]} onPress={() => selectService(id)} />
+            ))}
+          </YStack>
+        </Sheet>
+      )}
+    </>
+  );
+}
