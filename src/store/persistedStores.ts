@@ -1,7 +1,7 @@
 import { annotationsStore, noteDraftsStore } from './annotations';
 import { biblePositionStore } from './biblePosition';
 import type { PersistedStore } from './persistence/database';
-import { GAMES_STORES } from './games/stores';
+import { gameProgressStore } from './games/progress';
 import { hymnFavoritesStore } from './hymns/favorites';
 import { LITURGY_STORES } from './liturgy/stores';
 import { MEDIA_STORES } from './media/stores';
@@ -16,7 +16,7 @@ export const PERSISTED_STORES: PersistedStore[] = [
   biblePositionStore,
   noteDraftsStore,
   settingsStore,
-  ...GAMES_STORES,
+  gameProgressStore,
   hymnFavoritesStore,
   ...LITURGY_STORES,
   ...MEDIA_STORES,
