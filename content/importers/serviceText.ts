@@ -13,6 +13,7 @@ export function cleanServiceText(text: string): string {
     .replaceAll(',', '،')
     .replace(/\.(?: ?\.)+/g, '…')
     .replace(/\s+/g, ' ')
+    .replace(/(?<=^| )و (?=\p{L})/gu, 'و')
     .replace(/" ?([^"]*?) ?"/g, '«$1»')
     .replace(/(?<=\d) ?[-–] ?(?=\d)/g, '-')
     .replace(/ (?=[.،:؛؟!…)])|(?<=\() /g, '')

@@ -8,6 +8,7 @@ import type { ColorToken } from '@/constants/palettes';
 import { parsePassageId } from '@/lib/bible/passage';
 import type { Block, Inline, SpeakerRole } from '@/lib/text/blocks';
 import { previewPassage } from '@/store/passagePreview';
+import { ChoiceButton } from './ChoiceButton';
 
 const SPEAKER_FILLS: Record<SpeakerRole, ColorToken> = {
   priest: 'roseFill',
@@ -16,9 +17,13 @@ const SPEAKER_FILLS: Record<SpeakerRole, ColorToken> = {
   reader: 'sandFill',
 };
 
-type BlockViewProps = { block: Block; showsTransliteration?: boolean };
+type BlockViewProps = {
+  block: Block;
+  showsTransliteration?: boolean;
+  onChoicePress?(choiceId: string): void;
+};
 
-export function BlockView({ block, showsTransliteration }: BlockViewProps): ReactElement {
+export function BlockView({ block, showsTransliteration, onChoicePress }: BlockViewProps): ReactElement {
   switch (block.type) {
     case 'heading':
       return (
@@ -61,6 +66,8 @@ export function BlockView({ block, showsTransliteration }: BlockViewProps): Reac
           <AppText variant="label">{block.text}</AppText>
         </XStack>
       );
+    case 'choice':
+      return <ChoiceButton title={block.text} onPress={() => onChoicePress?.(block.choiceId)} />;
     case 'verse':
       return <VerseText verse={block.verse} text={block.text} />;
     case 'chorus':

@@ -1,11 +1,9 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { readerStrings } from '@/constants/strings/reader';
 import { type ContentsEntry, findCurrentEntry } from '@/lib/reader/contents';
+import { OptionRow } from './OptionRow';
 
 type ContentsSheetProps = {
   entries: ContentsEntry[];
@@ -20,27 +18,13 @@ export function ContentsSheet({ entries, topIndex, onSelect, onClose }: Contents
     <Sheet title={readerStrings.contents} onClose={onClose}>
       <YStack role="radiogroup" aria-label={readerStrings.contents}>
         {entries.map((entry) => (
-          <Touchable
+          <OptionRow
             key={entry.blockIndex}
-            label={entry.title}
-            role="radio"
-            aria-checked={entry === currentEntry}
+            title={entry.title}
+            isSelected={entry === currentEntry}
+            isIndented={entry.isSubheading}
             onPress={() => onSelect(entry.blockIndex)}
-          >
-            <XStack
-              minHeight={MIN_TOUCH_SIZE}
-              paddingStart={entry.isSubheading ? 28 : 12}
-              paddingEnd={12}
-              paddingVertical={6}
-              alignItems="center"
-              borderRadius="medium"
-              backgroundColor={entry === currentEntry ? 'selected' : 'transparent'}
-            >
-              <AppText color={entry.isSubheading ? 'secondaryText' : 'text'} style={{ flex: 1 }}>
-                {entry.title}
-              </AppText>
-            </XStack>
-          </Touchable>
+          />
         ))}
       </YStack>
     </Sheet>

@@ -12,12 +12,14 @@ export type DocumentBodyProps = ReadingPositionOptions & {
   listHeader?: ReactElement | null;
   /** Scrolls with the text, below its last block. */
   listFooter?: ReactElement | null;
+  onChoicePress?(choiceId: string): void;
 };
 
 export function DocumentBody({
   blocks,
   listHeader,
   listFooter,
+  onChoicePress,
   ...positionOptions
 }: DocumentBodyProps): ReactElement {
   const { showsTransliteration } = useReaderPreferences();
@@ -34,7 +36,9 @@ export function DocumentBody({
         getItemType={(block) => block.type}
         ListHeaderComponent={listHeader}
         ListFooterComponent={listFooter}
-        renderItem={({ item }) => <BlockView block={item} showsTransliteration={showsTransliteration} />}
+        renderItem={({ item }) => (
+          <BlockView block={item} showsTransliteration={showsTransliteration} onChoicePress={onChoicePress} />
+        )}
       />
       <DocumentToolbar blocks={blocks} topIndex={topIndex} onJump={jumpToBlock} />
     </>

@@ -1,5 +1,6 @@
 export const readerStrings = {
   contents: 'الفهرس',
+  change: 'تغيير',
   churchMode: 'وضع الكنيسة',
   transliteration: 'قبطي معرّب',
 };

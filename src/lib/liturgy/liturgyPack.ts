@@ -1,6 +1,6 @@
 import type { Block } from '../text/blocks';
 
-export const INCENSE_SERVICE_IDS = ['vespers', 'matins'] as const;
+const INCENSE_SERVICE_IDS = ['vespers', 'matins'] as const;
 export const LITURGY_SERVICE_IDS = ['basil', 'gregory', 'cyril'] as const;
 export const SERVICE_IDS = [...INCENSE_SERVICE_IDS, ...LITURGY_SERVICE_IDS];
 

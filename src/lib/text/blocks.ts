@@ -12,7 +12,9 @@ export type Block =
   | { type: 'rubric'; text: string }
   | { type: 'speaker'; role: SpeakerRole; text: string }
   | { type: 'verse'; verse: number; text: string }
-  | { type: 'chorus'; text: string };
+  | { type: 'chorus'; text: string }
+  /** A button that names which of several texts follows it, and offers the others. */
+  | { type: 'choice'; choiceId: string; text: string };
 
 export function getInlineText(inline: Inline): string {
   return typeof inline === 'string' ? inline : inline.text;
