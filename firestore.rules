@@ -86,6 +86,13 @@ service cloud.firestore {
           && isText(request.resource.data.displayName, 40)
           && request.resource.data.createdAt == request.time;
       }
+
+      match /circleVisits/{circleId} {
+        allow read, delete: if isUser(uid);
+        allow create, update: if isExistingUser(uid)
+          && hasExactKeys(['seenAt'])
+          && request.resource.data.seenAt == request.time;
+      }
     }
 
     match /editors/{uid} {
