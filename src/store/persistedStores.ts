@@ -6,7 +6,7 @@ import { hymnFavoritesStore } from './hymns/favorites';
 import { LITURGY_STORES } from './liturgy/stores';
 import { MEDIA_STORES } from './media/stores';
 import { NETWORK_STORES } from './network/stores';
-import { PLAN_STORES } from './plan/stores';
+import { planProgressStore } from './plan/progress';
 import { REMINDERS_STORES } from './reminders/stores';
 import { settingsStore } from './settings';
 
@@ -21,6 +21,6 @@ export const PERSISTED_STORES: PersistedStore[] = [
   ...LITURGY_STORES,
   ...MEDIA_STORES,
   ...NETWORK_STORES,
-  ...PLAN_STORES,
+  planProgressStore,
   ...REMINDERS_STORES,
 ];

@@ -1,3 +1,0 @@
-import type { PersistedStore } from '../persistence/database';
-
-export const PLAN_STORES: PersistedStore[] = [];
