@@ -1,6 +1,7 @@
 import type { ReminderServices } from '@/services/reminders';
 import { createFakeNotifications } from './fakeNotifications';
+import { FakeTimePicker } from './FakeTimePicker';
 
 export function createFakeReminderServices(): ReminderServices {
-  return { notifications: createFakeNotifications() };
+  return { notifications: createFakeNotifications(), TimePicker: FakeTimePicker };
 }

@@ -1,6 +1,8 @@
 import type { ReminderServices } from '@/services/reminders';
-import { createFakeNotifications } from '../../fakes/reminders/fakeNotifications';
+import { createFakeReminderServices } from '../../fakes/reminders';
+import { createPreviewNotifications } from './notifications';
+import { TimePicker } from './TimePicker';
 
 export function createPreviewReminderServices(): ReminderServices {
-  return { notifications: createFakeNotifications() };
+  return { ...createFakeReminderServices(), notifications: createPreviewNotifications(), TimePicker };
 }

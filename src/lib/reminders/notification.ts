@@ -11,8 +11,8 @@ export type AppNotification = {
   channel: NotificationChannel;
   title: string;
   body: string;
-  /** The deep link path that a tap opens, such as `passage/43.3.16`. */
-  link: string;
+  /** The deep link path that a tap opens, such as `passage/43.3.16`. Without one a tap opens the app. */
+  link?: string;
 };
 
 /** `weekday` is 0 for Sunday through 6 for Saturday. */

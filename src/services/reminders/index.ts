@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
 import type { Notifications } from './notifications';
+import type { TimePickerProps } from './timePicker';
 
-export type ReminderServices = { notifications: Notifications };
+export type ReminderServices = { notifications: Notifications; TimePicker: ComponentType<TimePickerProps> };

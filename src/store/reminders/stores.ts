@@ -1,4 +1,5 @@
 import type { PersistedStore } from '../persistence/database';
 import { notificationPreferencesStore } from './preferences';
+import { remindersStore } from './reminders';
 
-export const REMINDERS_STORES: PersistedStore[] = [notificationPreferencesStore];
+export const REMINDERS_STORES: PersistedStore[] = [notificationPreferencesStore, remindersStore];

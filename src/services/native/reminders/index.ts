@@ -1,6 +1,7 @@
 import type { ReminderServices } from '../../reminders';
 import { createNotifications } from './notifications';
+import { TimePicker } from './TimePicker';
 
 export function createNativeReminderServices(): ReminderServices {
-  return { notifications: createNotifications() };
+  return { notifications: createNotifications(), TimePicker };
 }

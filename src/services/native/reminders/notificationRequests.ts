@@ -30,7 +30,8 @@ export function buildChannel(channel: NotificationChannel): NotificationChannelI
 
 /** iOS takes the sound from the content, where `true` is the device tone and only `false` is silence. */
 export function buildContent({ title, body, link, channel }: AppNotification): NotificationContentInput {
-  return { title, body, data: { link }, sound: channel === 'bells' ? BELLS_FILE_NAME : channel !== 'silent' };
+  const sound = channel === 'bells' ? BELLS_FILE_NAME : channel !== 'silent';
+  return { title, body, sound, data: link ? { link } : {} };
 }
 
 export function buildTrigger({ trigger, channel }: ScheduledNotification): NotificationTriggerInput {

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { commonStrings } from '@/constants/strings/common';
+import { reminderStrings } from '@/constants/strings/reminders';
+import type { ReminderSettings } from '@/lib/reminders/reminder';
+import { reminderFormSchema, type ReminderFormValues } from '@/lib/reminders/reminderForm';
+import { remindersStore } from '@/store/reminders/reminders';
+import { showToast } from '@/store/toast';
+import { useSaveReminder } from './useSaveReminder';
+
+export type ReminderFormControl = Control<ReminderFormValues, unknown, ReminderSettings>;
+
+type ReminderEditor = {
+  control: ReminderFormControl;
+  /** Why the last save was refused, if the phone has no room for the reminder. */
+  refusal?: string;
+  /** Present while the user is asked about leaving with unsaved changes. */
+  discardPrompt?: { onConfirm(): void; onClose(): void };
+  submitForm(): void;
+  deleteReminder(): void;
+};
+
+/** Without `reminderId` the editor creates a reminder. */
+export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?: string): ReminderEditor {
+  const navigation = useNavigation();
+  const saveReminder = useSaveReminder();
+  // The id is fixed before the first save, so that a double tap stores one reminder.
+  const [id] = useState(() => reminderId ?? randomUUID());
+  const [isFinished, setIsFinished] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(reminderFormSchema),
+    defaultValues,
+  });
+
+  usePreventRemove(formState.isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  return {
+    control,
+    refusal: formState.errors.root?.message,
+    discardPrompt: blockedAction && {
+      onConfirm() {
+        setBlockedAction(undefined);
+        navigation.dispatch(blockedAction);
+      },
+      onClose: () => setBlockedAction(undefined),
+    },
+    submitForm: handleSubmit((settings) => {
+      const { refusal } = saveReminder({ ...settings, id });
+      if (refusal) return setError('root', { message: refusal });
+      showToast(reminderStrings.saved);
+      setIsFinished(true);
+    }),
+    deleteReminder() {
+      const settings = remindersStore.getEntry(id);
+      if (!settings) return;
+      remindersStore.removeEntry(id);
+      showToast(reminderStrings.deleted, {
+        label: commonStrings.undo,
+        onPress: () => showToast(saveReminder({ ...settings, id }).refusal ?? reminderStrings.restored),
+      });
+      setIsFinished(true);
+    },
+  };
+}
