@@ -7,6 +7,7 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
+import { MiniPlayer } from '@/components/audio/MiniPlayer';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,7 +23,16 @@ const TABS: Record<string, { label: string; icon: LucideIcon }> = {
 };
 
 /** Replaces the default bar, whose labels clip the dots below Arabic letters. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <MiniPlayer />
+      <TabList {...props} />
+    </>
+  );
+}
+
+function TabList({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <XStack
       role="tablist"

@@ -4,6 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MiniPlayer } from '@/components/audio/MiniPlayer';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -12,11 +13,12 @@ import { StorageBanner } from './StorageBanner';
 export type ScreenProps = Partial<ScreenHeaderProps> & {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  hidesMiniPlayer?: boolean;
   children: ReactNode;
 };
 
 /** The frame of every screen: page colour, safe areas, header and keyboard avoidance. It does not scroll. */
-export function Screen({ title, actions, footer, children }: ScreenProps): ReactElement {
+export function Screen({ title, actions, footer, hidesMiniPlayer, children }: ScreenProps): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -36,6 +38,7 @@ export function Screen({ title, actions, footer, children }: ScreenProps): React
           </YStack>
         )}
       </KeyboardAvoidingView>
+      {!isAboveTabBar && !hidesMiniPlayer && <MiniPlayer />}
     </LinearGradient>
   );
 }

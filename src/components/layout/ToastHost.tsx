@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMiniPlayerHeight } from '@/components/audio/MiniPlayer';
 import { Banner } from '@/components/ui/Banner';
 import { SCREEN_MARGIN, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { hideToast, useToastStore } from '@/store/toast';
@@ -10,7 +11,7 @@ const ACTION_TOAST_DURATION_MS = 8000;
 
 export function ToastHost(): ReactElement | null {
   const { toast } = useToastStore();
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SCREEN_MARGIN;
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + useMiniPlayerHeight() + SCREEN_MARGIN;
 
   useEffect(() => {
     if (!toast) return;

@@ -17,14 +17,17 @@ export type MediaStore = {
   ): Promise<void>;
 };
 
+export function createMediaUrl(baseUrl: string, key: string): string {
+  return [baseUrl.replace(/\/+$/, ''), ...key.split('/').map(encodeURIComponent)].join('/');
+}
+
 /** Works with any static file host. Without `baseUrl` it behaves as a host with no files. */
 export function createMediaStore(
   baseUrl: string | undefined,
   dependencies: DownloadDependencies,
 ): MediaStore {
   function getUrl(key: string): string | null {
-    if (!baseUrl) return null;
-    return [baseUrl.replace(/\/+$/, ''), ...key.split('/').map(encodeURIComponent)].join('/');
+    return baseUrl ? createMediaUrl(baseUrl, key) : null;
   }
 
   function getUrlOrThrow(key: string): string {

@@ -1,0 +1,37 @@
+import { XStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { backupStrings } from '@/constants/strings/backup';
+import { commonStrings } from '@/constants/strings/common';
+import { formatNumber } from '@/lib/text/digits';
+import type { Snapshot } from '@/store/backup/snapshot';
+import { countSnapshotItems, type SnapshotCounts } from '@/store/backup/snapshotCounts';
+
+type RestoreSheetProps = { snapshot: Snapshot; isBusy: boolean; onConfirm(): void; onClose(): void };
+
+const strings = backupStrings.restore;
+
+export function RestoreSheet({ snapshot, isBusy, onConfirm, onClose }: RestoreSheetProps): ReactElement {
+  const counts = countSnapshotItems(snapshot);
+  return (
+    <Sheet title={strings.confirmTitle} onClose={onClose}>
+      <Card gap={4} backgroundColor="journal">
+        <AppText variant="strong">{strings.formatCreatedAt(snapshot.createdAt)}</AppText>
+        {(Object.keys(counts) as (keyof SnapshotCounts)[]).map((kind) => (
+          <XStack key={kind} gap={12}>
+            <AppText color="secondaryText" style={{ flex: 1 }}>
+              {backupStrings.counts[kind]}
+            </AppText>
+            <AppText variant="strong">{counts[kind] > 0 ? formatNumber(counts[kind]) : strings.none}</AppText>
+          </XStack>
+        ))}
+      </Card>
+      <AppText color="secondaryText">{strings.confirmMessage}</AppText>
+      <Button label={strings.confirm} variant="danger" isBusy={isBusy} onPress={onConfirm} />
+      <Button label={commonStrings.cancel} variant="plain" disabled={isBusy} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Headphones from 'lucide-react-native/icons/headphones';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useState } from 'react';
+import { AudioChapterList } from '@/components/audio/AudioChapterList';
+import { ContinueListeningRow } from '@/components/audio/ContinueListeningRow';
+import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { MessageState } from '@/components/ui/MessageState';
+import { audioStrings } from '@/constants/strings/audio';
+import { commonStrings } from '@/constants/strings/common';
+import { useAudioCatalog } from '@/hooks/audio/useAudioCatalog';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getChapterCount } from '@/lib/bible/books';
+import { parsePassageIdOrThrow } from '@/lib/bible/passage';
+import { biblePositionStore } from '@/store/biblePosition';
+import { audioDownloadsStore } from '@/store/media/audioDownloads';
+import { listeningPositionStore } from '@/store/media/playback';
+import { useStoredEntries } from '@/store/persistence';
+
+function getRecentBook(): number {
+  return parsePassageIdOrThrow(listeningPositionStore.getValue()?.chapterId ?? biblePositionStore.getValue())
+    .book;
+}
+
+export function AudioBibleScreen({ route }: StaticScreenProps<{ book?: string } | undefined>): ReactElement {
+  const navigation = useNavigation();
+  const [recentBook] = useState(getRecentBook);
+  const initialBook = Number(route.params?.book ?? recentBook);
+  if (getChapterCount(initialBook) === 0) return <NotFoundScreen />;
+
+  return (
+    <Screen
+      title={audioStrings.title}
+      actions={
+        <IconButton
+          icon={HardDrive}
+          label={audioStrings.storage.title}
+          onPress={() => navigation.navigate('AudioDownloads')}
+        />
+      }
+    >
+      <AudioBibleContent key={initialBook} initialBook={initialBook} />
+    </Screen>
+  );
+}
+
+function AudioBibleContent({ initialBook }: { initialBook: number }): ReactElement {
+  const [book, setBook] = useState(initialBook);
+  const isOnline = useIsOnline();
+  const { data: catalog, isLoading, isLoadingError, refetch } = useAudioCatalog();
+
+  // Downloaded chapters never wait for the catalog.
+  const hasDownloads = Object.keys(useStoredEntries(audioDownloadsStore)).length > 0;
+  if (!hasDownloads && isLoading) return <LoadingState />;
+  if (!hasDownloads && catalog && Object.keys(catalog.chapters).length === 0) {
+    return (
+      <ScrollBody>
+        <MessageState
+          icon={Headphones}
+          title={audioStrings.noRecordings}
+          hint={audioStrings.noRecordingsHint}
+        />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <AudioChapterList book={book} catalog={catalog} onSelectBook={setBook}>
+      {!isOnline && <Banner tone="warning" icon={WifiOff} message={audioStrings.offline} />}
+      {isOnline && isLoadingError && (
+        <Banner
+          tone="warning"
+          message={audioStrings.catalogFailed}
+          action={{ label: commonStrings.retry, onPress: refetch }}
+        />
+      )}
+      <ContinueListeningRow />
+    </AudioChapterList>
+  );
+}
