@@ -21,12 +21,20 @@ service cloud.firestore {
         && exists(/databases/$(database)/documents/circles/$(circleId)/members/$(request.auth.uid));
     }
 
+    function getCircle(circleId) {
+      return get(/databases/$(database)/documents/circles/$(circleId)).data;
+    }
+
     function getPrayerRequest(requestId) {
       return get(/databases/$(database)/documents/prayerRequests/$(requestId)).data;
     }
 
+    function isNotHidden(prayerRequest) {
+      return prayerRequest.status in ['open', 'answered'];
+    }
+
     function isVisible(prayerRequest) {
-      return prayerRequest.status in ['open', 'answered']
+      return isNotHidden(prayerRequest)
         && (prayerRequest.isPublic == true || isCircleMember(prayerRequest.circleId));
     }
 
@@ -100,7 +108,9 @@ service cloud.firestore {
     }
 
     match /prayerRequests/{requestId} {
-      allow list: if isVisible(resource.data);
+      // A query of one circle does not filter on `isPublic`, so a visitor's right comes from the circle.
+      allow list: if isVisible(resource.data)
+        || (isNotHidden(resource.data) && getCircle(resource.data.circleId).visibility == 'public');
       allow get: if isVisible(resource.data) || isRequestAuthor(requestId);
 
       match /comments/{commentId} {
@@ -120,10 +130,6 @@ service cloud.firestore {
           && request.resource.data.emoji in ['🙏', '❤️', '😢', '🕊️', '✨']
           && isVisible(getPrayerRequest(requestId));
       }
-    }
-
-    match /{path=**}/reactions/{uid} {
-      allow list: if isUser(resource.data.uid);
     }
 
     match /prayerRequestAuthors/{requestId} {
@@ -149,7 +155,7 @@ service cloud.firestore {
     }
 
     match /circleInvites/{inviteCode} {
-      allow read: if isUser(get(/databases/$(database)/documents/circles/$(resource.data.circleId)).data.ownerUid);
+      allow read: if isUser(getCircle(resource.data.circleId).ownerUid);
     }
 
     match /reports/{reportId} {

@@ -1,5 +1,6 @@
 import type { CircleDocument, CircleInviteDocument, MemberDocument } from '@/lib/circles/documents';
 import type { CircleForm } from '@/lib/circles/inputs';
+import type { DocumentEntry } from '../writeDocuments';
 import { SEED_ACCOUNTS, type SeedAccount } from './accounts';
 import { getPastTimestamp } from './timestamps';
 
@@ -40,7 +41,7 @@ export const SEED_CIRCLES = {
 export function buildCircleDocuments(
   { id, inviteCode, members, ...form }: SeedCircle,
   lastRequestAgeHours: number,
-): [string, object][] {
+): DocumentEntry[] {
   const circle: CircleDocument = {
     ...form,
     ownerUid: members[0].uid,
@@ -48,7 +49,7 @@ export function buildCircleDocuments(
     createdAt: getPastTimestamp(CIRCLE_AGE_HOURS),
     lastRequestAt: getPastTimestamp(lastRequestAgeHours),
   };
-  const memberships = members.map(({ uid, displayName }, index): [string, MemberDocument] => [
+  const memberships = members.map(({ uid, displayName }, index): DocumentEntry<MemberDocument> => [
     `circles/${id}/members/${uid}`,
     {
       circleId: id,

@@ -1,10 +1,11 @@
 import { addDaysToIsoDate, getLocalIsoDate } from '@/lib/dates/isoDate';
 import { BROADCAST_RECIPIENT, type FeastNewsDocument, type MessageDocument } from '@/lib/inbox/documents';
+import type { DocumentEntry } from '../writeDocuments';
 import { SEED_ACCOUNTS } from './accounts';
 import { getPastTimestamp } from './timestamps';
 
 /** What an editor would publish in the console. */
-export function buildEditorialDocuments(): [string, MessageDocument | FeastNewsDocument][] {
+export function buildEditorialDocuments(): DocumentEntry<MessageDocument | FeastNewsDocument>[] {
   const currentDate = getLocalIsoDate(new Date());
   return Object.entries({
     'messages/seed-welcome': {

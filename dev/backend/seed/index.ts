@@ -4,6 +4,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import type { UserDocument } from '@/lib/account/documents';
 import type { DevAddress } from '../../address';
 import { setAdminEnvironment } from '../adminEnvironment';
+import { type DocumentEntry, writeDocuments } from '../writeDocuments';
 import { SEED_ACCOUNTS } from './accounts';
 import { buildCircleDocuments, SEED_CIRCLES, type SeedCircle } from './circles';
 import { buildEditorialDocuments } from './editorial';
@@ -19,9 +20,9 @@ function getLastRequestAgeHours(circle: SeedCircle): number {
 }
 
 /** Returns each document as its path and its data. */
-function buildDocuments(): [string, object][] {
+function buildDocuments(): DocumentEntry[] {
   return [
-    ...accounts.map(({ uid, displayName }): [string, UserDocument] => [
+    ...accounts.map(({ uid, displayName }): DocumentEntry<UserDocument> => [
       `users/${uid}`,
       { displayName, createdAt: Timestamp.now() },
     ]),
@@ -37,14 +38,11 @@ function buildDocuments(): [string, object][] {
 export async function seedBackend(address: DevAddress): Promise<void> {
   setAdminEnvironment(address);
   const app = initializeApp();
-  const database = getFirestore(app);
 
   await Promise.all(
     accounts.map(({ uid, email }) => getAuth(app).createUser({ uid, email, emailVerified: true })),
   );
-  const batch = database.batch();
-  for (const [path, data] of buildDocuments()) batch.create(database.doc(path), data);
-  await batch.commit();
+  await writeDocuments(getFirestore(app), buildDocuments());
   await deleteApp(app);
 
   console.log(`Sample accounts: ${accounts.map(({ email }) => email).join(', ')}`);

@@ -10,6 +10,7 @@ import {
   type RequestUpdateDocument,
 } from '@/lib/prayer/documents';
 import { REPORT_COUNT_TO_HIDE } from '@/lib/prayer/inputs';
+import type { DocumentEntry } from '../writeDocuments';
 import type { SeedAccount } from './accounts';
 import type { SeedRequest } from './requests';
 import { getPastTimestamp } from './timestamps';
@@ -45,7 +46,7 @@ function buildRequest(request: SeedRequest): PrayerRequestDocument {
   };
 }
 
-export function buildRequestDocuments(request: SeedRequest): [string, object][] {
+export function buildRequestDocuments(request: SeedRequest): DocumentEntry[] {
   const {
     id,
     author,
@@ -61,16 +62,16 @@ export function buildRequestDocuments(request: SeedRequest): [string, object][] 
   const requestDocument = buildRequest(request);
   const authorship: RequestAuthorDocument = { authorUid: author.uid, createdAt: requestDocument.createdAt };
   const createdAt = getPastTimestamp(ageHours / 2);
-  const updates: [string, RequestUpdateDocument][] = update
-    ? [[`${requestPath}/updates/seed-update`, { body: update, createdAt }]]
+  const updates: DocumentEntry<RequestUpdateDocument>[] = update
+    ? [[`${requestPath}/updates/update-0`, { body: update, createdAt }]]
     : [];
 
   return [
     [requestPath, requestDocument],
     [`prayerRequestAuthors/${id}`, authorship],
     ...updates,
-    ...comments.map(([account, commentBody], index): [string, CommentDocument] => [
-      `${requestPath}/comments/seed-comment-${index}`,
+    ...comments.map(([account, commentBody], index): DocumentEntry<CommentDocument> => [
+      `${requestPath}/comments/comment-${index}`,
       {
         ...getIdentity(request, account),
         body: commentBody,
@@ -78,11 +79,11 @@ export function buildRequestDocuments(request: SeedRequest): [string, object][] 
         createdAt: getPastTimestamp(ageHours / (index + 2)),
       },
     ]),
-    ...reactions.map(([{ uid }, emoji]): [string, ReactionDocument] => [
+    ...reactions.map(([{ uid }, emoji]): DocumentEntry<ReactionDocument> => [
       `${requestPath}/reactions/${uid}`,
       { requestId: id, uid, emoji },
     ]),
-    ...reporters.map(({ uid }): [string, ReportDocument] => [
+    ...reporters.map(({ uid }): DocumentEntry<ReportDocument> => [
       `reports/${id}-${uid}`,
       {
         requestId: id,
