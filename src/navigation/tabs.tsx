@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BibleScreen } from '@/screens/bible/BibleScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/home/MoreScreen';
+import { PrayerScreen } from '@/screens/prayer/PrayerScreen';
 import { TabBar } from './TabBar';
 
 export const tabs = createBottomTabNavigator({
@@ -10,6 +11,7 @@ export const tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: '' },
     Bible: { screen: BibleScreen, linking: 'bible' },
+    Prayer: { screen: PrayerScreen, linking: 'prayer' },
     More: { screen: MoreScreen, linking: 'more' },
   },
 });

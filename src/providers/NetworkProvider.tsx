@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { onAuthStateChanged } from 'firebase/auth';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { usePushMessages } from '@/hooks/inbox/usePushMessages';
+import { FirebaseContext } from '@/hooks/network/useFirebase';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { FirebaseClients } from '@/services/network/firebase';
+import { createCachePersister, openAccountCache } from '@/store/network/queryCache';
+import { sessionStore, useUid } from '@/store/network/session';
+import { useServices } from './ServicesProvider';
 
-export function NetworkProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+/** Loading the SDK blocks the JavaScript thread, so it waits until the first screen has its content. */
+const FIREBASE_LOAD_DELAY_MS = 500;
+
+/** Loads Firebase, follows the signed-in account, and keeps that account's query cache in storage. */
+export function NetworkProvider({ children }: { children: ReactNode }): ReactElement {
+  const { getFirebase, keyValueStorage } = useServices();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const uid = useUid();
+  const isOnline = useIsOnline();
+  const [firebase, setFirebase] = useState<FirebaseClients | null>();
+  const [persister] = useState(() => createCachePersister(keyValueStorage));
+
+  useEffect(() => {
+    const timer = setTimeout(() => setFirebase(getFirebase()), FIREBASE_LOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [getFirebase]);
+
+  useEffect(() => {
+    if (!firebase) return;
+    return onAuthStateChanged(firebase.auth, (user) => {
+      const previousUid = sessionStore.getValue().uid;
+      const nextUid = user?.uid ?? null;
+      if (nextUid === previousUid) return;
+
+      // An open screen may hold text that the previous account typed.
+      if (previousUid !== null) navigation.dispatch(StackActions.popTo('Tabs'));
+      sessionStore.setValue({ uid: nextUid });
+    });
+  }, [firebase, navigation]);
+
+  useEffect(() => {
+    const openedCache = openAccountCache(queryClient, persister, uid);
+    return () => void openedCache.then((stopSaving) => stopSaving());
+  }, [queryClient, persister, uid]);
+
+  usePushMessages(firebase !== undefined && isOnline);
+
+  return <FirebaseContext value={firebase}>{children}</FirebaseContext>;
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { PAGE_SIZE, watchPagedList } from './paging';
+import { watchPagedList } from './paging';
 
 function sortNewestFirst(times) {
   return [...times].sort((first, second) => second - first);
@@ -17,9 +17,7 @@ function readList(queryResults, cursors) {
         onData(
           queryResults.flatMap((times) => {
             const olderTimes = sortNewestFirst(times).filter((time) => time < before);
-            return since === undefined
-              ? olderTimes.slice(0, PAGE_SIZE)
-              : olderTimes.filter((time) => time >= since);
+            return since === undefined ? olderTimes.slice(0, 50) : olderTimes.filter((time) => time >= since);
           }),
         ),
   })({ onData: (data) => (list = data) });

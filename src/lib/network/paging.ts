@@ -1,11 +1,10 @@
+import { FEED_PAGE_SIZE } from '../prayer/inputs';
 import { combineSources, type LiveSource, mapSource } from './liveSource';
-
-export const PAGE_SIZE = 50;
 
 /** The loaded items, newest first. `nextCursor` is null at the end of the list. */
 export type PagedList<T> = { items: T[]; nextCursor: number | null };
 
-/** Times in epoch milliseconds. A range without `since` holds the newest `PAGE_SIZE` items before `before`. */
+/** Times in epoch milliseconds. A range without `since` holds the newest `FEED_PAGE_SIZE` items before `before`. */
 export type PageRange = { since?: number; before?: number };
 
 type PagingOptions<T> = {
@@ -31,10 +30,11 @@ export function watchPagedList<T>({
     const pages = unsortedPages.map((page) =>
       [...page].sort((first, second) => getTime(second) - getTime(first)),
     );
-    const lastPage = pages[cursors.length].slice(0, PAGE_SIZE);
+    const lastPage = pages[cursors.length].slice(0, FEED_PAGE_SIZE);
     return {
       items: [...pages.slice(0, -1).flat(), ...lastPage],
-      nextCursor: lastPage.length === PAGE_SIZE ? Math.floor(getTime(lastPage[PAGE_SIZE - 1])) : null,
+      nextCursor:
+        lastPage.length === FEED_PAGE_SIZE ? Math.floor(getTime(lastPage[FEED_PAGE_SIZE - 1])) : null,
     };
   });
 }

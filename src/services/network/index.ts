@@ -1,4 +1,6 @@
 import type { FirebaseClients } from './firebase';
+import type { HostedLogin } from './hostedLogin';
+import type { PushGateway } from './pushGateway';
 
 export type NetworkServices = {
   /**
@@ -6,4 +8,6 @@ export type NetworkServices = {
    * before the first screen is drawn.
    */
   getFirebase(): FirebaseClients | null;
+  hostedLogin: HostedLogin;
+  pushGateway: PushGateway;
 };

@@ -8,6 +8,7 @@ import {
 } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '@/lib/backend/callables';
 import type { FirebaseClients } from '../../network/firebase';
 
 // The package's types describe its browser build, which lacks this export of its React Native build.
@@ -20,6 +21,6 @@ export function createFirebaseClients(options: FirebaseOptions): FirebaseClients
   return {
     auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }
