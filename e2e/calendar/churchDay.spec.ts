@@ -21,6 +21,14 @@ test('the calendar jumps to a month of another year and back to today', async ({
   await expect(getButton(page, /^الخميس ١١ سبتمبر ٢٠٢٥/)).toBeVisible();
 });
 
+test('a swipe to the right shows the next month', async ({ page }) => {
+  await openAppAt(page, '2025-09-11T09:00:00+03:00', '/calendar');
+
+  await getButton(page, /^الجمعة ١٩ سبتمبر/).dragTo(getButton(page, /^الاثنين ١٥ سبتمبر/), { steps: 10 });
+
+  await expect(getButton(page, /^اختر الشهر والسنة، أكتوبر ٢٠٢٥/)).toBeVisible();
+});
+
 test('a day of the grid opens the text of its readings offline', async ({ page }) => {
   await setAirplaneMode(page);
   await openAppAt(page, '2026-03-01T09:00:00+02:00', '/calendar');

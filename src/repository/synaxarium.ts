@@ -1,4 +1,4 @@
-import { convertToCopticDate } from '@/lib/calendar/copticDate';
+import { convertToCopticDate, type CopticMonthDay } from '@/lib/calendar/copticDate';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import { searchCorpus } from '@/lib/search/corpus';
 import { type ParsedQuery, parseSearchQuery } from '@/lib/search/query';
@@ -24,21 +24,28 @@ export async function loadSaints(packReader: PackReader, isoDate: IsoDate): Prom
   return saints.filter((saint) => saint.day === day);
 }
 
+export async function loadLives(
+  packReader: PackReader,
+  { month, day }: CopticMonthDay,
+): Promise<SaintLife[]> {
+  const lives = await packReader.readJson<SaintLife[]>('synaxarium', getLivesFileName(month));
+  return lives.filter((life) => life.day === day);
+}
+
 /** Returns null for an unknown id. `nextSaint` is the next one of the same day. */
 export async function loadSaintLife(
   packReader: PackReader,
   saintId: string,
 ): Promise<(SaintLife & { nextSaint?: Saint }) | null> {
   const [month, day] = saintId.split('-').map(Number);
-  const lives = await loadLives(packReader, month, day);
+  const lives = await loadLives(packReader, { month, day });
   const index = lives.findIndex(({ id }) => id === saintId);
   return index === -1 ? null : { ...lives[index], nextSaint: lives.at(index + 1) };
 }
 
 /** Returns every life of the day, each under its title as a subheading. */
 export async function loadSynaxariumBlocks(packReader: PackReader, isoDate: IsoDate): Promise<Block[]> {
-  const { month, day } = convertToCopticDate(isoDate);
-  const lives = await loadLives(packReader, month, day);
+  const lives = await loadLives(packReader, convertToCopticDate(isoDate));
   return lives.flatMap(({ title, blocks }): Block[] => [
     { type: 'heading', text: title, isSubheading: true },
     ...blocks,
@@ -56,9 +63,4 @@ export async function searchSaints(packReader: PackReader, query: string): Promi
     isTitleMatch: rank < titleIndexes.length,
   }));
   return { parsedQuery, matches };
-}
-
-async function loadLives(packReader: PackReader, month: number, day: number): Promise<SaintLife[]> {
-  const lives = await packReader.readJson<SaintLife[]>('synaxarium', getLivesFileName(month));
-  return lives.filter((life) => life.day === day);
 }

@@ -7,6 +7,10 @@ it('converts each paragraph to a block with Arabic-Indic digits', () => {
   expect(blocks.map(getBlockText)).toEqual(['سنة ١٢٥ (٤٠٩ م)', 'آمين.']);
 });
 
+it('converts paired quotation marks to guillemets', () => {
+  expect(convertLifeToBlocks('<p>قال: " سلام ".</p>').map(getBlockText)).toEqual(['قال: «سلام».']);
+});
+
 it('links a citation to its passage', () => {
   expect(convertLifeToBlocks('<p>كما كُتب (أع 13: 1 – 3).</p>')).toMatchObject([
     { content: ['كما كُتب (', { passageId: '44.13.1-3' }, ').'] },

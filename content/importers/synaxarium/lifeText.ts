@@ -17,7 +17,15 @@ export function convertLifeToBlocks(html: string): Block[] {
   const paragraphs = parse(html)
     .querySelectorAll('p')
     .map(({ text }) => text.trim());
-  return paragraphs.filter(Boolean).map((text) => ({ type: 'paragraph', content: linkCitations(text) }));
+  return paragraphs
+    .filter(Boolean)
+    .map((text) => ({ type: 'paragraph', content: linkCitations(formatQuotations(text)) }));
+}
+
+/** Leaves a paragraph with an unpaired mark as it is, because the opening marks cannot be identified. */
+function formatQuotations(text: string): string {
+  const markCount = text.match(/["“”]/g)?.length ?? 0;
+  return markCount % 2 === 0 ? text.replace(/["“”]\s*(.*?)\s*["“”]/g, '«$1»') : text;
 }
 
 function linkCitations(text: string): Inline[] {

@@ -1,10 +1,10 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { getChurchDay } from '@/lib/calendar/churchDay';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import { listDayTitles } from '@/lib/lectionary/dayTitles';
+import { Pill } from './Pill';
 
 /** The day's feast, season, fast and week as a row of pills. */
 export function DayTitles({ date }: { date: IsoDate }): ReactElement {
@@ -12,16 +12,7 @@ export function DayTitles({ date }: { date: IsoDate }): ReactElement {
   return (
     <XStack flexWrap="wrap" gap={6}>
       {(titles.length > 0 ? titles : [calendarStrings.ordinaryDay]).map((title) => (
-        <YStack
-          key={title}
-          maxWidth="100%"
-          paddingHorizontal={12}
-          paddingVertical={2}
-          borderRadius="large"
-          backgroundColor="sandFill"
-        >
-          <AppText variant="label">{title}</AppText>
-        </YStack>
+        <Pill key={title} text={title} fill="sandFill" />
       ))}
     </XStack>
   );

@@ -1,5 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { calendarStrings } from '@/constants/strings/calendar';
 import type { MonthNavigation } from '@/hooks/calendar/useMonthNavigation';
 import { formatCopticMonthRange, formatGregorianMonth } from '@/lib/calendar/dateFormat';
@@ -8,6 +10,8 @@ import { addMonths, listMonthDays } from '@/lib/calendar/monthGrid';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
 import { Stepper } from './Stepper';
+
+const MIN_SWIPE_DISTANCE = 24;
 
 export function MonthCalendar({
   month,
@@ -19,6 +23,17 @@ export function MonthCalendar({
   const days = listMonthDays(month);
   const previousMonth = addMonths(month, -1);
   const nextMonth = addMonths(month, 1);
+
+  // The next month lies to the left, so a swipe to the right brings it in.
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }, isCompleted) => {
+      const targetMonth = translationX > 0 ? nextMonth : previousMonth;
+      if (isCompleted && isSupportedYear(targetMonth.year)) showMonth(targetMonth);
+    });
+
   return (
     <YStack gap={8}>
       <Stepper
@@ -39,7 +54,11 @@ export function MonthCalendar({
       {isPickerOpen ? (
         <MonthPicker month={month} onSelect={showMonth} />
       ) : (
-        <MonthGrid month={month} {...gridProps} />
+        <GestureDetector gesture={swipeGesture}>
+          <View collapsable={false}>
+            <MonthGrid month={month} {...gridProps} />
+          </View>
+        </GestureDetector>
       )}
     </YStack>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/constants/layout';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { useCurrentDate } from '@/hooks/useClock';
 import { countDaysUntilOccasion, findNextFeast } from '@/lib/calendar/occasions';
+import { Pill } from './Pill';
 
 export function NextFeastCard(): ReactElement {
   const navigation = useNavigation();
@@ -25,11 +26,7 @@ export function NextFeastCard(): ReactElement {
           <AppText variant="label" color="secondaryText">
             {calendarStrings.nextFeast}
           </AppText>
-          <YStack paddingHorizontal={12} paddingVertical={2} borderRadius="pill" backgroundColor="primary">
-            <AppText variant="label" color="onPrimary">
-              {countdown}
-            </AppText>
-          </YStack>
+          <Pill text={countdown} fill="primary" />
         </XStack>
         <AppText variant="display" color="primary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {feast.name}

@@ -1,6 +1,8 @@
 import { YStack } from '@tamagui/stacks';
+import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { Stepper } from '@/components/calendar/Stepper';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -54,7 +56,12 @@ export function ServicePicker({ date, serviceIds, serviceId, onChange }: Service
         <Sheet title={lectionaryStrings.chooseService} onClose={() => setIsSheetOpen(false)}>
           <YStack marginHorizontal={-SCREEN_MARGIN}>
             {serviceIds.map((id) => (
-              <ListRow key={id} title={names[id]} onPress={() => selectService(id)} />
+              <ListRow
+                key={id}
+                title={names[id]}
+                trailing={id === serviceId && <Icon icon={Check} color="primary" />}
+                onPress={() => selectService(id)}
+              />
             ))}
           </YStack>
         </Sheet>

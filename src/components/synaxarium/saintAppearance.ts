@@ -8,7 +8,7 @@ import type { Saint } from '@/lib/synaxarium/synaxariumPack';
 const MARTYRDOM_PATTERN = /استشهاد|شهادة/;
 const DEPARTURE_PATTERN = /نياحة/;
 
-/** The source has no field for the kind of a commemoration, but its title always names it. */
+/** The source has no field for the kind of a commemoration, but its title names it. */
 export function getSaintAppearance({ title }: Saint): { icon: LucideIcon; tone: TileTone } {
   if (MARTYRDOM_PATTERN.test(title)) return { icon: Crown, tone: 'rose' };
   if (DEPARTURE_PATTERN.test(title)) return { icon: Sparkle, tone: 'indigo' };

@@ -5,7 +5,7 @@ import { formatCount } from '@/lib/text/plural';
 export const synaxariumStrings = {
   title: 'السنكسار',
   today: 'سنكسار اليوم',
-  searchField: 'ابحث عن قديس أو تذكار',
+  searchField: 'ابحث عن قديس',
   noResults: 'لا توجد سير مطابقة',
   noResultsHint: 'جرّب الاسم وحده دون لقب، أو اكتب أوله فقط.',
   formatDayTitle: (copticDate: CopticMonthDay): string => `سنكسار ${formatCopticMonthDay(copticDate)}`,

@@ -8,7 +8,6 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { DayServices } from '@/components/lectionary/DayServices';
 import { DaySaints } from '@/components/synaxarium/DaySaints';
 import { calendarStrings } from '@/constants/strings/calendar';
-import { synaxariumStrings } from '@/constants/strings/synaxarium';
 import { useDateParameter } from '@/hooks/calendar/useDateParameter';
 import { isSupportedDate } from '@/lib/calendar/dateRange';
 
@@ -22,7 +21,7 @@ export function CalendarDayScreen({ route }: StaticScreenProps<{ date: string }>
       <DayTitles date={date} />
       <DayObservances date={date} />
       <DayServices date={date} />
-      <DaySaints date={date} title={synaxariumStrings.title} />
+      <DaySaints date={date} />
     </ScrollScreen>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { OccasionRow } from '@/components/calendar/OccasionRow';
+import { OccasionCard } from '@/components/calendar/OccasionCard';
 import { Screen } from '@/components/layout/Screen';
-import { Card } from '@/components/ui/Card';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { useCurrentDate } from '@/hooks/useClock';
-import { countDaysUntilOccasion, listOccasions } from '@/lib/calendar/occasions';
+import { listOccasions } from '@/lib/calendar/occasions';
 
 export function OccasionsScreen(): ReactElement {
   const currentDate = useCurrentDate();
@@ -13,14 +12,7 @@ export function OccasionsScreen(): ReactElement {
     <Screen title={calendarStrings.occasions}>
       <VirtualList
         data={listOccasions(currentDate)}
-        renderItem={({ item }) => (
-          <Card padding={0} marginBottom={8}>
-            <OccasionRow
-              occasion={item}
-              countdown={calendarStrings.formatCountdown(countDaysUntilOccasion(currentDate, item))}
-            />
-          </Card>
-        )}
+        renderItem={({ item }) => <OccasionCard occasion={item} currentDate={currentDate} />}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { ListControls } from '@/components/layout/ListControls';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { DaySaints } from '@/components/synaxarium/DaySaints';
+import { DayLives } from '@/components/synaxarium/DayLives';
 import { SaintSearchResults } from '@/components/synaxarium/SaintSearchResults';
 import { SearchField } from '@/components/ui/SearchField';
 import { synaxariumStrings } from '@/constants/strings/synaxarium';
@@ -28,7 +28,7 @@ export function SynaxariumScreen({ route }: StaticScreenProps<{ date?: string } 
       ) : (
         <ScrollBody>
           <DayStepper date={date} onChange={setDate} />
-          <DaySaints date={date} />
+          <DayLives date={date} />
         </ScrollBody>
       )}
     </Screen>
