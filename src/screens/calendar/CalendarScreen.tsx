@@ -12,7 +12,6 @@ import { calendarStrings } from '@/constants/strings/calendar';
 import { useMonthNavigation } from '@/hooks/calendar/useMonthNavigation';
 import { useCurrentDate } from '@/hooks/useClock';
 import { getGregorianMonth } from '@/lib/calendar/monthGrid';
-import { listMonthOccasions } from '@/lib/calendar/occasions';
 import type { IsoDate } from '@/lib/dates/isoDate';
 
 export function CalendarScreen(): ReactElement {
