@@ -8,8 +8,9 @@ import type { PackReader } from '@/services/packReader';
 import type { PackImporter } from '../../packImporter';
 
 /** How many characters a day's end may move to reach the end of a chapter, or else of a sentence. */
-const CHAPTER_END_BONUS = 1200;
+const CHAPTER_END_BONUS = 1500;
 const SENTENCE_END_BONUS = 300;
+const MAX_LENGTH_RATIO = 1.6;
 
 export const importer: PackImporter = {
   sourceIds: [],
@@ -63,7 +64,7 @@ function chooseVerseCount(verses: Verse[], targetLength: number): number {
   const costs: number[] = [];
   let length = 0;
   for (const verse of verses) {
-    if (length > targetLength + CHAPTER_END_BONUS) break;
+    if (length > targetLength * MAX_LENGTH_RATIO) break;
     length += verse.text.length;
     costs.push(Math.abs(length - targetLength) - getEndingBonus(verse));
   }
