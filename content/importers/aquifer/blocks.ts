@@ -3,16 +3,37 @@ import { type Block, getInlineText } from '@/lib/text/blocks';
 import { getParagraphText, type SourceParagraph } from './html';
 import { convertRunsToInlines } from './inlines';
 
-/** The source marks a few whole paragraphs as headings. */
-const MAX_HEADING_LENGTH = 150;
+/** A longer text is prose, even where the source marks it as a heading or it opens with "see". */
+const MAX_LINE_LENGTH = 200;
 
-/** Drops the article's own title, its "see also" lines, and headings that have no text left under them. */
+const OUTLINE_TITLE_PATTERN = /^(نظره|معاينه)( عامه)?( تمهيديه)?$/;
+const SEE_ALSO_PATTERN = /^(انظر|راجع|شاهد) /;
+
+/** Drops the article's own title, its outline, its "see also" lines, and headings with no text left under them. */
 export function convertParagraphsToBlocks(paragraphs: SourceParagraph[]): Block[] {
-  return paragraphs
-    .filter((paragraph, index) => index > 0 || paragraph.headingLevel === null)
+  const bodyParagraphs = removeOutline(paragraphs[0]?.headingLevel ? paragraphs.slice(1) : paragraphs)
     .filter((paragraph) => hasWords(paragraph) && !isSeeAlsoLine(paragraph))
-    .filter((paragraph, index, remaining) => !isEmptySection(paragraph, remaining.slice(index + 1)))
-    .map(convertParagraph);
+    .filter((paragraph, index, remaining) => !isEmptySection(paragraph, remaining.slice(index + 1)));
+  const topHeadingLevel = Math.min(...bodyParagraphs.map((paragraph) => paragraph.headingLevel ?? Infinity));
+  return bodyParagraphs.map((paragraph) => convertParagraph(paragraph, topHeadingLevel));
+}
+
+/** A long article lists its own headings. The reader's table of contents replaces that list. */
+function removeOutline(paragraphs: SourceParagraph[]): SourceParagraph[] {
+  const startIndex = paragraphs.findIndex((paragraph) => matchesLine(paragraph, OUTLINE_TITLE_PATTERN));
+  const endIndex = paragraphs.findIndex(
+    (paragraph, index) => index > startIndex && (paragraph.headingLevel !== null || !isLine(paragraph)),
+  );
+  const hasOutline = startIndex !== -1 && endIndex > startIndex + 1;
+  return hasOutline ? paragraphs.toSpliced(startIndex, endIndex - startIndex) : paragraphs;
+}
+
+function isLine(paragraph: SourceParagraph): boolean {
+  return getParagraphText(paragraph).length <= MAX_LINE_LENGTH;
+}
+
+function matchesLine(paragraph: SourceParagraph, pattern: RegExp): boolean {
+  return isLine(paragraph) && pattern.test(normalizeSearchText(getParagraphText(paragraph)));
 }
 
 function hasWords(paragraph: SourceParagraph): boolean {
@@ -20,11 +41,7 @@ function hasWords(paragraph: SourceParagraph): boolean {
 }
 
 function isSeeAlsoLine(paragraph: SourceParagraph): boolean {
-  const openingText = normalizeSearchText(getParagraphText(paragraph).slice(0, 20));
-  return (
-    /^(انظر|راجع|شاهد ايضا)( |$)/.test(openingText) &&
-    paragraph.runs.every((run) => run.passages.length === 0)
-  );
+  return paragraph.runs.every((run) => run.passages.length === 0) && matchesLine(paragraph, SEE_ALSO_PATTERN);
 }
 
 function isEmptySection({ headingLevel }: SourceParagraph, followingParagraphs: SourceParagraph[]): boolean {
@@ -35,9 +52,12 @@ function isEmptySection({ headingLevel }: SourceParagraph, followingParagraphs: 
   return nextTextOrSection?.headingLevel !== null;
 }
 
-function convertParagraph({ headingLevel, runs }: SourceParagraph): Block {
-  const content = convertRunsToInlines(runs);
-  const text = content.map(getInlineText).join('');
-  if (headingLevel === null || text.length > MAX_HEADING_LENGTH) return { type: 'paragraph', content };
-  return { type: 'heading', text: text.replace(/ ?:$/, '') };
+function convertParagraph(paragraph: SourceParagraph, topHeadingLevel: number): Block {
+  const content = convertRunsToInlines(paragraph.runs);
+  if (paragraph.headingLevel === null || !isLine(paragraph)) return { type: 'paragraph', content };
+
+  const text = content.map(getInlineText).join('').replace(/ ?:$/, '');
+  return paragraph.headingLevel > topHeadingLevel
+    ? { type: 'heading', text, isSubheading: true }
+    : { type: 'heading', text };
 }

@@ -4,7 +4,12 @@ import { parseReference } from '@/lib/bible/reference';
 import { parseNumericRange, parseReferenceUrl } from './linkTargets';
 
 /** Text with the passages that it links to. Plain text has none. */
-export type TextRun = { text: string; passages: Passage[] };
+export type TextRun = {
+  text: string;
+  passages: Passage[];
+  /** The `referenceId` of the study note that the text links to. */
+  noteId?: string;
+};
 
 export type SourceParagraph = {
   /** From 1, the outermost. Null for body text. */
@@ -42,7 +47,7 @@ function getHeadingLevel(element: HTMLElement): number | null {
 
 function getListMarker(element: HTMLElement): string {
   const item = element.parentNode;
-  if (item.tagName !== 'LI' || item.firstElementChild !== element) return '';
+  if (element.tagName !== 'P' || item.tagName !== 'LI' || item.firstElementChild !== element) return '';
 
   const list = item.parentNode;
   if (list.tagName !== 'OL') return '• ';
@@ -52,6 +57,10 @@ function getListMarker(element: HTMLElement): string {
 function listTextRuns(node: Node): TextRun[] {
   if (!(node instanceof HTMLElement)) return [{ text: node.text, passages: [] }];
   if (node.tagName === 'BR') return [{ text: ' ', passages: [] }];
+
+  if (node.getAttribute('data-resourceType') === 'TyndaleStudyNotes') {
+    return [{ text: node.text, passages: [], noteId: node.getAttribute('data-resourceId') }];
+  }
 
   const passages = parseLinkTargets(node).filter((passage) => passage !== null);
   return passages.length > 0 ? [{ text: node.text, passages }] : node.childNodes.flatMap(listTextRuns);

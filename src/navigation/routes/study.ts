@@ -1,5 +1,11 @@
 import { CommentaryScreen } from '@/screens/commentary/CommentaryScreen';
+import { LibraryArticleScreen } from '@/screens/library/LibraryArticleScreen';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { LibraryShelfScreen } from '@/screens/library/LibraryShelfScreen';
 
 export const studyRoutes = {
   Commentary: { screen: CommentaryScreen, linking: 'commentary/:passageId' },
+  Library: { screen: LibraryScreen, linking: 'library' },
+  LibraryShelf: { screen: LibraryShelfScreen, linking: 'library/:shelfId' },
+  LibraryArticle: { screen: LibraryArticleScreen, linking: 'library/:shelfId/:articleId' },
 };
