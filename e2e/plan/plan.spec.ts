@@ -37,7 +37,7 @@ test('restarts from a new date after confirmation', async ({ page }) => {
     .click();
   await getButton(page, 'امسح تقدمي وابدأ').click();
 
-  await expect(getButton(page, /^اليوم ١ – ١٥ مايو/)).toBeVisible();
+  await expect(getButton(page, /^اليوم ١ \(١٥ مايو/)).toBeVisible();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
 });
 

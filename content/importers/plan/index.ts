@@ -8,7 +8,7 @@ import type { PackReader } from '@/services/packReader';
 import type { PackImporter } from '../../packImporter';
 
 /** How many characters a day's end may move to reach the end of a chapter, or else of a sentence. */
-const CHAPTER_END_BONUS = 1500;
+const CHAPTER_END_BONUS = 1200;
 const SENTENCE_END_BONUS = 300;
 const MAX_LENGTH_RATIO = 1.6;
 

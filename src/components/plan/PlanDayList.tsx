@@ -53,7 +53,7 @@ function PlanDayRow({ plan, day, passageIds, onOpen }: PlanDayRowProps): ReactEl
   const isDone = plan.doneDays.includes(day);
   const titleParts = [
     planStrings.formatDay(day),
-    formatGregorianMonthDay(getPlanDayDate(plan.startDate, day)),
+    `(${formatGregorianMonthDay(getPlanDayDate(plan.startDate, day))})`,
     plan.missedDays.includes(day) && planStrings.missed,
   ];
 
@@ -64,7 +64,7 @@ function PlanDayRow({ plan, day, passageIds, onOpen }: PlanDayRowProps): ReactEl
       borderColor="border"
     >
       <ListRow
-        title={titleParts.filter(Boolean).join(' – ')}
+        title={titleParts.filter(Boolean).join(' ')}
         subtitle={planStrings.formatPassages(passageIds)}
         onPress={() => onOpen(day)}
         trailing={

@@ -20,6 +20,7 @@ export const gameStrings = {
   balance: 'رصيدك',
   rules: `${formatDigits(PASSING_SCORE)} إجابات صحيحة من ${formatDigits(ITEMS_PER_LEVEL)} تفتح المستوى التالي، وكل إجابة تساوي عملات بعدد رقم مستواها.`,
   locked: 'مغلق',
+  play: 'العب',
   lockedLevel: 'هذا المستوى مغلق',
   lockedLevelHint: 'اجتز المستوى الذي قبله أولًا.',
   progress: 'تقدمك',
