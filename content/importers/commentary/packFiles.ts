@@ -9,6 +9,7 @@ import {
 } from '@/lib/commentary/commentaryPack';
 import type { Block } from '@/lib/text/blocks';
 import type { PackContent } from '../../packImporter';
+import { demoteHeadings } from '../headings';
 import { groupBySize } from '../sizeGroups';
 
 type ChapterNotes = { chapter: number; notes: CommentaryNote[] };
@@ -33,13 +34,11 @@ export function buildCommentaryPack(work: CommentaryWork, sourceNotes: Commentar
   return { recordCount: notes.length, files };
 }
 
-/** Returns one note for each passage. Its headings rank below the reference that the app puts above it. */
+/** Returns one note for each passage. */
 function mergeNotes(notes: CommentaryNote[]): CommentaryNote[] {
   const blocksByPassageId = new Map<string, Block[]>();
   for (const note of notes) {
-    const blocks = note.blocks.map((block) =>
-      block.type === 'heading' ? { ...block, isSubheading: true } : block,
-    );
+    const blocks = demoteHeadings(note.blocks);
     blocksByPassageId.set(note.passageId, [...(blocksByPassageId.get(note.passageId) ?? []), ...blocks]);
   }
   return [...blocksByPassageId].map(([passageId, blocks]) => ({ passageId, blocks }));
