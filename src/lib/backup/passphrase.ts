@@ -29,7 +29,7 @@ export function createPassphraseFormSchema(
       path: ['confirmation'],
       error: messages.mismatch,
     })
-    .refine(({ passphrase, hint }) => passphrase === '' || !hint.includes(passphrase.trim()), {
+    .refine(({ passphrase, hint }) => passphrase.trim() === '' || !hint.includes(passphrase.trim()), {
       path: ['hint'],
       error: messages.hintContainsPassphrase,
     });

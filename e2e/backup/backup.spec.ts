@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import { confirmRestore, createBackup, pickBackup, unlockBackup } from './backup';
+
+const PASSPHRASE = 'أبانا الذي في السماوات';
+
+test('acceptance 11: a backup restores after a reinstall, but not with a wrong passphrase', async ({
+  page,
+  browser,
+}) => {
+  await openApp(page, '/passage/40.1');
+  await page.getByTestId('verse-2').click();
+  await getButton(page, 'علامة').click();
+  await page.goto('/note/40.1.2');
+  await page.getByLabel('ملاحظتك').fill('نسب المسيح');
+  await getButton(page, 'حفظ').click();
+  await page.goto('/backup');
+  const backup = await createBackup(page, { passphrase: PASSPHRASE, hint: 'الصلاة الربانية' });
+
+  const newPhone = await browser.newPage();
+  await openApp(newPhone, '/backup?mode=restore');
+  await pickBackup(newPhone, backup);
+  await expect(getVisibleText(newPhone, 'تلميحك: الصلاة الربانية')).toBeVisible();
+  await unlockBackup(newPhone, 'عبارة خاطئة');
+  await expect(getVisibleText(newPhone, 'تعذّر فك تشفير النسخة الاحتياطية')).toBeVisible();
+  await unlockBackup(newPhone, PASSPHRASE);
+  await confirmRestore(newPhone);
+
+  await getButton(newPhone, 'رجوع').click();
+  await newPhone.getByRole('tab', { name: 'الكتاب' }).click();
+  await expect(newPhone.getByTestId('verse-2')).toHaveAccessibleName(/عليها علامة/);
+  await newPhone.getByTestId('verse-2').click();
+  await expect(getVisibleText(newPhone, 'نسب المسيح')).toBeVisible();
+  await newPhone.close();
+});
+
+test('remembers the hint and never stores the passphrase', async ({ page }) => {
+  await openApp(page, '/backup');
+  await createBackup(page, { passphrase: PASSPHRASE, hint: 'الصلاة الربانية' });
+
+  await page.reload();
+
+  await expect(page.getByLabel(/^تلميح/)).toHaveValue('الصلاة الربانية');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(PASSPHRASE);
+});
