@@ -3,8 +3,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from '@/App';
 import { createNativeServices } from '@/services/native';
+import { registerWidgetTask } from '@/widgets';
 
 void preventAutoHideAsync();
+registerWidgetTask();
 
 const services = createNativeServices();
 

@@ -5,6 +5,7 @@ import { useNotificationSync } from '@/hooks/reminders/useNotificationSync';
 import { useNotificationTaps } from '@/hooks/reminders/useNotificationTaps';
 import { usePermissionRefresh } from '@/hooks/reminders/usePermissionRefresh';
 import { usePlannedPassageTexts } from '@/hooks/reminders/usePlannedPassageTexts';
+import { useWidgetSync } from '@/hooks/widgets/useWidgetSync';
 import { useChurchModeStore } from '@/store/churchMode';
 import { useServices } from './ServicesProvider';
 
@@ -29,6 +30,7 @@ export function RemindersProvider({ children }: { children: ReactNode }): ReactE
 function ScheduleSync(): null {
   const passageTexts = usePlannedPassageTexts();
   useNotificationSync(passageTexts);
+  useWidgetSync(passageTexts);
   useExcessReminderWarning();
   return null;
 }

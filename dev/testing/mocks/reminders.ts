@@ -1,3 +1,5 @@
+import { NativeModules } from 'react-native';
+
 // The mock keeps scheduled requests by identifier, as both platforms do.
 jest.mock('expo-notifications', () => {
   const requestsById = new Map();
@@ -25,3 +27,16 @@ jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }));
+
+jest.mock('expo-widgets', () => ({
+  createWidget: jest.fn((name, layout) => ({ name, layout, updateTimeline: jest.fn() })),
+}));
+
+// The Android modules of react-native-android-widget and datetimepicker, whose JavaScript runs unmocked.
+Object.assign(NativeModules, {
+  AndroidWidget: { getWidgetInfo: jest.fn(async () => []), drawWidgetById: jest.fn() },
+  RNCTimePicker: { open: jest.fn() },
+  RNCDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCMaterialDatePicker: {},
+});

@@ -1,5 +1,8 @@
 import type { ClockTime } from './clockTime';
 
+/** The expo-notifications plugin copies this file from `assets/sounds` into both native projects. */
+export const BELLS_FILE_NAME = 'church_bells.wav';
+
 /** A channel decides the sound. Android cannot change a channel's sound, so each reminder sound has its own. */
 export const NOTIFICATION_CHANNELS = ['bells', 'device', 'silent', 'dailyVerse', 'message'] as const;
 

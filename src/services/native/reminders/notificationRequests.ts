@@ -8,14 +8,12 @@ import {
 import { Platform } from 'react-native';
 import { notificationStrings } from '@/constants/strings/notifications';
 import { parseClockTime } from '@/lib/reminders/clockTime';
-import type {
-  AppNotification,
-  NotificationChannel,
-  ScheduledNotification,
+import {
+  type AppNotification,
+  BELLS_FILE_NAME,
+  type NotificationChannel,
+  type ScheduledNotification,
 } from '@/lib/reminders/notification';
-
-/** The expo-notifications plugin copies this file from `assets/sounds` into both native projects. */
-const BELLS_FILE_NAME = 'church_bells.wav';
 
 export function buildChannel(channel: NotificationChannel): NotificationChannelInput {
   const name = notificationStrings.channels[channel];
