@@ -18,6 +18,7 @@ import { formatQuotation, formatReference } from '@/lib/bible/referenceFormat';
 import { HighlightPicker } from './HighlightPicker';
 import { NotePreview } from './NotePreview';
 import { VerseRangeStepper } from './VerseRangeStepper';
+import { type StudyRouteName, VerseStudyLinks } from './VerseStudyLinks';
 
 type VerseSheetProps = { passage: Passage; onChange(passage: Passage): void; onClose(): void };
 
@@ -29,7 +30,10 @@ export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): Rea
   const annotations = useVerseAnnotations(passage);
   const { data: text = '' } = usePassageText(passage);
 
-  function openScreen(name: 'Note' | 'VerseImage', passageId: string = formatPassageId(passage)): void {
+  function openScreen(
+    name: 'Note' | 'VerseImage' | StudyRouteName,
+    passageId: string = formatPassageId(passage),
+  ): void {
     onClose();
     navigation.navigate(name, { passageId });
   }
@@ -66,6 +70,7 @@ export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): Rea
         />
         <ActionButton icon={Image} label={strings.shareImage} onPress={() => openScreen('VerseImage')} />
       </ActionRow>
+      <VerseStudyLinks onOpen={openScreen} />
       {annotations.overlappingNotes.map((note) => (
         <NotePreview key={note.id} note={note} onPress={() => openScreen('Note', note.ref)} />
       ))}

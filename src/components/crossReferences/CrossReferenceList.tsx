@@ -8,7 +8,7 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import { crossReferenceStrings as strings } from '@/constants/strings/crossReferences';
 import type { Passage } from '@/lib/bible/passage';
 import type { VerseCrossReferences } from '@/repository/crossReferences';
-import { CrossReferenceCard } from './CrossReferenceCard';
+import { LazyPassageCard } from '@/components/bible/LazyPassageCard';
 
 /** Each verse, followed by the passages that it refers to. */
 export function CrossReferenceList({ verses }: { verses: VerseCrossReferences[] }): ReactElement {
@@ -19,7 +19,7 @@ export function CrossReferenceList({ verses }: { verses: VerseCrossReferences[] 
       getItemType={(item) => ('source' in item ? 'source' : 'target')}
       ListEmptyComponent={<MessageState icon={Link2} title={strings.empty} hint={strings.emptyHint} />}
       renderItem={({ item }) =>
-        'source' in item ? <SourceVerse {...item} /> : <CrossReferenceCard passage={item} />
+        'source' in item ? <SourceVerse {...item} /> : <LazyPassageCard passage={item} />
       }
     />
   );

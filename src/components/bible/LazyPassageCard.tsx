@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { PassageCard } from '@/components/bible/PassageCard';
+import { PassageCard } from './PassageCard';
 import { QueryState } from '@/components/ui/QueryState';
 import { usePassageText } from '@/hooks/bible/usePassageText';
 import type { Passage } from '@/lib/bible/passage';
@@ -11,7 +11,7 @@ const MAX_LINE_COUNT = 6;
 const PLACEHOLDER_HEIGHT = 160;
 
 /** Reads its own text, so a list reads only the passages that are scrolled into view. */
-export function CrossReferenceCard({ passage }: { passage: Passage }): ReactElement {
+export function LazyPassageCard({ passage }: { passage: Passage }): ReactElement {
   const query = usePassageText(passage);
   return (
     <YStack minHeight={query.isPending ? PLACEHOLDER_HEIGHT : 0}>

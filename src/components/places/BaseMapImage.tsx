@@ -1,0 +1,46 @@
+import { useThemeName } from '@tamagui/core';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { usePackQuery } from '@/hooks/usePackQuery';
+import type { BaseMap } from '@/lib/places/baseMaps';
+import type { MapCamera } from '@/lib/places/camera';
+import { readMapImage } from '@/repository/places';
+import { MapAnchor } from './MapAnchor';
+
+type BaseMapImageProps = { baseMap: BaseMap; camera: SharedValue<MapCamera> };
+
+/** The width at which the image is laid out before the camera scales it. */
+const LAYOUT_WIDTH = 1024;
+
+const FADE_DURATION_MS = 150;
+
+export function BaseMapImage({ baseMap, camera }: BaseMapImageProps): ReactElement {
+  const theme = useThemeName() === 'light' ? 'light' : 'dark';
+  const { data: uri } = usePackQuery(['mapImage', baseMap.id, theme], (packReader) =>
+    readMapImage(packReader, baseMap.id, theme),
+  );
+
+  const { minX, minY, maxX, maxY } = baseMap.bounds;
+  const layoutScale = LAYOUT_WIDTH / (maxX - minX);
+  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: camera.get().scale / layoutScale }] }));
+
+  return (
+    <MapAnchor x={(minX + maxX) / 2} y={(minY + maxY) / 2} camera={camera}>
+      <Animated.View
+        testID={`base-map-${baseMap.id}`}
+        aria-hidden
+        style={[{ pointerEvents: 'none' }, zoomStyle]}
+      >
+        <Image
+          source={uri}
+          contentFit="fill"
+          cachePolicy="memory"
+          allowDownscaling={false}
+          transition={FADE_DURATION_MS}
+          style={{ width: LAYOUT_WIDTH, height: (maxY - minY) * layoutScale }}
+        />
+      </Animated.View>
+    </MapAnchor>
+  );
+}

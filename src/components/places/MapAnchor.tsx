@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { getViewOffset, type MapCamera } from '@/lib/places/camera';
+import type { MapPoint } from '@/lib/places/place';
+
+type MapAnchorProps = MapPoint & { camera: SharedValue<MapCamera>; children: ReactNode };
+
+/**
+ * Keeps the centre of its children on a map point. Its parent centres it, and it moves by a transform:
+ * a right-to-left phone swaps `left` and `right`, which would mirror the map, but leaves transforms alone.
+ */
+export function MapAnchor({ x, y, camera, children }: MapAnchorProps): ReactElement {
+  const positionStyle = useAnimatedStyle(() => {
+    const offset = getViewOffset({ x, y }, camera.get());
+    return { transform: [{ translateX: offset.x }, { translateY: offset.y }] };
+  });
+  return (
+    <Animated.View testID="map-anchor" style={[{ position: 'absolute' }, positionStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
