@@ -50,8 +50,9 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
     }
 
+    // The pattern counts code points, as the app's schemas do. `size()` would count an emoji twice.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && value.matches('(?s).{0,' + string(maxLength) + '}');
     }
 
     function isRequiredText(value, maxLength) {

@@ -52,7 +52,7 @@ describe.each([
   ['circles/private/members/member', CIRCLE_ROLES, CIRCLE_ROLES],
   ['circles/private/removedMembers/nonMember', [], []],
   ['circleInvites/PRIVATE', ['owner'], []],
-  ['reports/hidden-member', ['editor'], ['editor']],
+  ['reports/hidden-0', ['editor'], ['editor']],
   ['messages/broadcast', ALL_ROLES, []],
   ['messages/personal', ['member'], []],
   ['feastNews/news', ALL_ROLES, ALL_ROLES],

@@ -83,8 +83,8 @@ export function buildRequestDocuments(request: SeedRequest): DocumentEntry[] {
       `${requestPath}/reactions/${uid}`,
       { requestId: id, uid, emoji },
     ]),
-    ...reporters.map(({ uid }): DocumentEntry<ReportDocument> => [
-      `reports/${id}-${uid}`,
+    ...reporters.map(({ uid }, index): DocumentEntry<ReportDocument> => [
+      `reports/${id}-${index}`,
       {
         requestId: id,
         commentId: null,

@@ -29,7 +29,7 @@ export async function submitEmail(
     return { location: `${buildEmailPageUrl(authorization)}&attempt=${attemptId}` };
   } catch (error) {
     if (error instanceof RefusalError && error.retryAfterSeconds) {
-      const message = SIGN_IN_STRINGS.formatSendLimit(Math.ceil(error.retryAfterSeconds / 60));
+      const message = SIGN_IN_STRINGS.formatSendLimit(error.retryAfterSeconds);
       return { status: 429, html: renderEmailPage(email, message) };
     }
     logger.error('Sending a sign-in code failed', error);

@@ -4,10 +4,17 @@ import { formatDigits } from '@/lib/text/digits';
 import { formatCount } from '@/lib/text/plural';
 
 const MINUTE_FORMS = { one: 'دقيقة واحدة', two: 'دقيقتين', few: 'دقائق', many: 'دقيقة' };
+const HOUR_FORMS = { one: 'ساعة واحدة', two: 'ساعتين', few: 'ساعات', many: 'ساعة' };
 const ATTEMPT_FORMS = { one: 'محاولة واحدة', two: 'محاولتان', few: 'محاولات', many: 'محاولة' };
 
 const codeLength = `${formatDigits(SIGN_IN_CODE_LENGTH)} أرقام`;
 const codeLifetime = formatCount(SIGN_IN_CODE_LIFETIME_MINUTES, MINUTE_FORMS);
+
+function formatWaitTime(secondCount: number): string {
+  const minuteCount = Math.ceil(secondCount / 60);
+  if (minuteCount <= 60) return formatCount(minuteCount, MINUTE_FORMS);
+  return formatCount(Math.ceil(minuteCount / 60), HOUR_FORMS);
+}
 
 export const SIGN_IN_STRINGS = {
   appName: 'منجلية',
@@ -36,8 +43,8 @@ export const SIGN_IN_STRINGS = {
   sendFailure: 'تعذّر إرسال الرمز. تأكّد من العنوان وحاول بعد قليل.',
   formatWrongCode: (remainingAttemptCount: number): string =>
     `الرمز غير صحيح. اكتب آخر رمز وصلك، وقد بقيت لك ${formatCount(remainingAttemptCount, ATTEMPT_FORMS)}.`,
-  formatSendLimit: (minuteCount: number): string =>
-    `طُلبت رموز كثيرة. حاول مرة أخرى بعد ${formatCount(minuteCount, MINUTE_FORMS)}.`,
+  formatSendLimit: (retryAfterSeconds: number): string =>
+    `طُلبت رموز كثيرة. حاول مرة أخرى بعد ${formatWaitTime(retryAfterSeconds)}.`,
 
   mailSubject: 'رمز الدخول إلى منجلية',
   mailGreeting: 'سلام ونعمة. هذا رمز دخولك إلى تطبيق منجلية:',

@@ -3,6 +3,7 @@ import './environment';
 
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { COLLECTIONS } from '@/lib/backend/collections';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@/lib/circles/inviteCode';
 import type { SeedAccount } from '../../../dev/backend/seed/accounts';
 import { buildCircleDocuments, type SeedCircle } from '../../../dev/backend/seed/circles';
@@ -10,6 +11,7 @@ import { buildRequestDocuments } from '../../../dev/backend/seed/requestDocument
 import type { SeedRequest } from '../../../dev/backend/seed/requests';
 import { writeDocuments } from '../../../dev/backend/writeDocuments';
 import { adminApp, database } from '../../src/shared/database';
+import { getRateLimitRef, type RateLimitName } from '../../src/shared/rateLimits';
 import { generateCode } from '../../src/shared/tokens';
 
 export { adminApp, database };
@@ -54,6 +56,19 @@ export async function findDocuments(collectionPath: string, filters = {}) {
   let query: FirebaseFirestore.Query = database.collection(collectionPath);
   for (const [field, value] of Object.entries(filters)) query = query.where(field, '==', value);
   return (await query.get()).docs.map((document) => ({ id: document.id, ...document.data() }));
+}
+
+export async function readAllDocuments() {
+  const groups = await Promise.all(
+    Object.values(COLLECTIONS).map((id) => database.collectionGroup(id).get()),
+  );
+  return groups.flatMap(({ docs }) => docs);
+}
+
+/** Records `useCount` uses of a rate limit, each `ageMs` old. */
+export function setRateLimitUses(name: RateLimitName, subject: string, useCount: number, ageMs = 0) {
+  const useTimesMs = Array(useCount).fill(Date.now() - ageMs);
+  return getRateLimitRef(name, subject).set({ useTimesMs }, { merge: true });
 }
 
 /** Repeats `assertion` until it passes, for the effects of a trigger. */

@@ -1,0 +1,222 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { deleteDoc, doc } from 'firebase/firestore/lite';
+import {
+  buildReplyInput,
+  buildRequestInput,
+  createUsers,
+  expectRefusal,
+  followRequest,
+  setReaction,
+} from './support/clients';
+import {
+  database,
+  findDocuments,
+  insertCircle,
+  insertRequest,
+  readDocument,
+  readRequest,
+  setRateLimitUses,
+  waitUntil,
+  waitUntilEmpty,
+} from './support/database';
+
+let author;
+let reader;
+
+beforeEach(async () => {
+  [author, reader] = await createUsers(2);
+});
+
+async function postRequest(overrides = {}) {
+  return (await author.call('createPrayerRequest', buildRequestInput(overrides))).requestId;
+}
+
+describe('posting', () => {
+  it('stores trimmed text under the name of the author', async () => {
+    const requestId = await postRequest({ title: '  شفاء أبي ', body: '<b>صلّوا</b>\n' });
+
+    expect(await readRequest(requestId)).toMatchObject({
+      title: 'شفاء أبي',
+      body: '<b>صلّوا</b>',
+      authorUid: author.uid,
+      authorDisplayName: 'مينا',
+    });
+  });
+
+  it('ignores fields that only the server sets', async () => {
+    const requestId = await postRequest({ authorUid: reader.uid, status: 'answered', commentCount: 9 });
+
+    expect(await readRequest(requestId)).toMatchObject({
+      authorUid: author.uid,
+      status: 'open',
+      commentCount: 0,
+    });
+  });
+
+  it.each([
+    ['public', true],
+    ['private', false],
+  ])('marks a request of a %s circle with isPublic %s', async (visibility, isPublic) => {
+    const circle = await insertCircle([author], visibility);
+
+    expect(await readRequest(await postRequest({ circleId: circle.id }))).toMatchObject({ isPublic });
+  });
+
+  it("advances the circle's lastRequestAt", async () => {
+    const circle = await insertCircle([author]);
+    const { createdAt } = await readRequest(await postRequest({ circleId: circle.id }));
+
+    expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ lastRequestAt: createdAt });
+  });
+
+  it.each([
+    ['a title of 81 characters', { title: 'م'.repeat(81) }],
+    ['a body of 1,001 characters', { body: 'م'.repeat(1001) }],
+    ['a circleId that is a path', { circleId: 'a/members/b' }],
+    ['no choice of anonymity', { anonymous: null }],
+  ])('refuses %s', (_, overrides) => expectRefusal(postRequest(overrides), 'invalidInput'));
+
+  it('refuses a user who has no display name yet', async () => {
+    await database.doc(`users/${author.uid}`).update({ displayName: null });
+
+    await expectRefusal(postRequest(), 'displayNameRequired');
+  });
+});
+
+describe('the limit of 5 posts in 24 hours', () => {
+  it('says how long to wait', async () => {
+    await setRateLimitUses('requestsPerUser', author.uid, 5, 23 * millisecondsInHour);
+
+    await expect(postRequest()).rejects.toMatchObject({
+      details: { reason: 'postLimitReached', retryAfterSeconds: expect.closeTo(3600, -2) },
+    });
+  });
+
+  it('forgets posts that are 24 hours old', async () => {
+    await setRateLimitUses('requestsPerUser', author.uid, 5, 24 * millisecondsInHour);
+
+    await expect(postRequest()).resolves.toEqual(expect.any(String));
+  });
+
+  it('counts a deleted post', async () => {
+    await setRateLimitUses('requestsPerUser', author.uid, 4);
+    await author.call('deletePrayerRequest', { requestId: await postRequest() });
+
+    await expectRefusal(postRequest(), 'postLimitReached');
+  });
+});
+
+describe('the author', () => {
+  it('edits the text, but not the anonymity or the circle', async () => {
+    const circle = await insertCircle([author]);
+    const requestId = await insertRequest(author, { anonymous: true, circle });
+    await author.call('editPrayerRequest', buildRequestInput({ requestId, title: 'عنوان جديد' }));
+
+    expect(await readRequest(requestId)).toMatchObject({
+      title: 'عنوان جديد',
+      anonymous: true,
+      circleId: circle.id,
+    });
+  });
+
+  it.each([
+    [true, 'answered'],
+    [false, 'open'],
+  ])('sets isAnswered to %s', async (isAnswered, status) => {
+    const requestId = await insertRequest(author, { isAnswered: !isAnswered });
+    await author.call('setRequestAnswered', { requestId, isAnswered });
+
+    expect(await readRequest(requestId)).toMatchObject({ status });
+  });
+
+  it('advances lastUpdateAt with an update', async () => {
+    const requestId = await insertRequest(author);
+    const { updateId } = await author.call('addRequestUpdate', buildReplyInput(requestId));
+    const { createdAt } = await readDocument(`prayerRequests/${requestId}/updates/${updateId}`);
+
+    expect(await readRequest(requestId)).toMatchObject({ lastUpdateAt: createdAt });
+  });
+
+  describe.each(['editPrayerRequest', 'setRequestAnswered', 'addRequestUpdate', 'addComment'])(
+    'calling %s',
+    (name) => {
+      const buildInput = (requestId) => buildRequestInput({ requestId, isAnswered: true });
+
+      it('is refused while the request is hidden', async () => {
+        const requestId = await insertRequest(author);
+        await database.doc(`prayerRequests/${requestId}`).update({ status: 'hidden' });
+
+        await expectRefusal(author.call(name, buildInput(requestId)), 'notFound');
+      });
+
+      it('is refused after leaving the private circle', async () => {
+        const requestId = await insertRequest(author, { circle: await insertCircle([reader]) });
+
+        await expectRefusal(author.call(name, buildInput(requestId)), 'notFound');
+      });
+    },
+  );
+
+  it('deletes the request after leaving its private circle', async () => {
+    const requestId = await insertRequest(author, { circle: await insertCircle([reader]) });
+    await author.call('deletePrayerRequest', { requestId });
+
+    expect(await readRequest(requestId)).toBeUndefined();
+  });
+});
+
+it('counts added and deleted comments', async () => {
+  const requestId = await insertRequest(author);
+  const { commentId } = await reader.call('addComment', buildReplyInput(requestId));
+  await reader.call('addComment', buildReplyInput(requestId));
+  await reader.call('deleteComment', { requestId, commentId });
+
+  expect(await readRequest(requestId)).toMatchObject({ commentCount: 1 });
+});
+
+describe('a counted reaction', () => {
+  let requestId;
+
+  function waitUntilCounted(reactionCounts) {
+    return waitUntil(async () => expect(await readRequest(requestId)).toMatchObject({ reactionCounts }));
+  }
+
+  beforeEach(async () => {
+    requestId = await insertRequest(author);
+    await setReaction(reader, requestId, '🙏');
+    await waitUntilCounted({ '🙏': 1 });
+  });
+
+  it('moves to the emoji that replaces it', async () => {
+    await setReaction(reader, requestId, '🕊️');
+
+    await waitUntilCounted({ '🙏': 0, '🕊️': 1 });
+  });
+
+  it('leaves the count when it is deleted', async () => {
+    await deleteDoc(doc(reader.firestore, `prayerRequests/${requestId}/reactions/${reader.uid}`));
+
+    await waitUntilCounted({ '🙏': 0 });
+  });
+});
+
+it('leaves nothing of a deleted request with 1,200 comments', async () => {
+  const comments = Array(1200).fill([reader, 'تعليق']);
+  const requestId = await insertRequest(author, {
+    comments,
+    update: 'تحديث',
+    reactions: [[reader, '🙏']],
+    reporters: [reader],
+  });
+  await followRequest(reader, requestId);
+  expect((await findDocuments(`prayerRequests/${requestId}/comments`)).length).toBe(1200);
+
+  await author.call('deletePrayerRequest', { requestId });
+
+  const requestRef = database.doc(`prayerRequests/${requestId}`);
+  await waitUntil(async () => expect((await requestRef.listCollections()).map(({ id }) => id)).toEqual([]));
+  await waitUntilEmpty('prayerRequests', { authorUid: author.uid });
+  await waitUntilEmpty('prayerRequestAuthors', { authorUid: author.uid });
+  await waitUntilEmpty('reports', { requestId });
+  await waitUntilEmpty(`users/${reader.uid}/follows`);
+});
