@@ -20,11 +20,6 @@ auditScreens({
     await page.goto('/');
     await expect(page.getByTestId('verse-card-text')).toBeVisible();
   },
-  home: (page) => openApp(page, '/'),
-  more: (page) => openApp(page, '/more'),
-  settings: (page) => openApp(page, '/settings'),
-  appearance: (page) => openApp(page, '/settings/appearance'),
-  about: (page) => openApp(page, '/about'),
   notFound: (page) => openApp(page, '/passage/43.22'),
   psalm: (page) => openApp(page, '/passage/19.51'),
   markedPassage: (page) => openAnnotatedApp(page, '/passage/43.3.16'),

@@ -1,15 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { CopticDateCard } from '@/components/calendar/CopticDateCard';
+import { NextFeastCard } from '@/components/calendar/NextFeastCard';
+import { SaintsStrip } from '@/components/calendar/SaintsStrip';
 import { ContinueReadingRow } from '@/components/home/ContinueReadingRow';
 import { DailyVerseCard } from '@/components/home/DailyVerseCard';
+import { InboxButton } from '@/components/home/InboxButton';
+import { SectionTiles } from '@/components/home/SectionTiles';
+import { FeastNewsList } from '@/components/inbox/FeastNewsList';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { CurrentHourButton } from '@/components/liturgy/CurrentHourButton';
+import { PlanRow } from '@/components/plan/PlanRow';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Tile, TileGrid } from '@/components/ui/Tile';
+import { CHURCH_SECTIONS, DAILY_SECTIONS, STUDY_SECTIONS } from '@/constants/sections';
 import { bibleStrings } from '@/constants/strings/bible';
 import { commonStrings } from '@/constants/strings/common';
 import { homeStrings } from '@/constants/strings/home';
@@ -24,32 +30,30 @@ export function HomeScreen(): ReactElement {
         </AppText>
       }
       actions={
-        <IconButton
-          icon={Search}
-          label={bibleStrings.search.title}
-          onPress={() => navigation.navigate('BibleSearch')}
-        />
+        <>
+          <InboxButton />
+          <IconButton
+            icon={Search}
+            label={bibleStrings.search.title}
+            onPress={() => navigation.navigate('BibleSearch')}
+          />
+        </>
       }
     >
       <DailyVerseCard />
+      <CopticDateCard>
+        <CurrentHourButton />
+      </CopticDateCard>
       <ListGroup>
         <ContinueReadingRow />
+        <PlanRow />
       </ListGroup>
-      <SectionTitle>{homeStrings.sections}</SectionTitle>
-      <TileGrid>
-        <Tile
-          icon={Search}
-          tone="indigo"
-          title={commonStrings.search}
-          onPress={() => navigation.navigate('BibleSearch')}
-        />
-        <Tile
-          icon={Bookmark}
-          tone="rose"
-          title={bibleStrings.annotations.title}
-          onPress={() => navigation.navigate('Annotations')}
-        />
-      </TileGrid>
+      <SaintsStrip />
+      <NextFeastCard />
+      <FeastNewsList />
+      <SectionTiles title={homeStrings.groups.study} sections={STUDY_SECTIONS} />
+      <SectionTiles title={homeStrings.groups.church} sections={CHURCH_SECTIONS} />
+      <SectionTiles title={homeStrings.groups.daily} sections={DAILY_SECTIONS} />
     </ScrollScreen>
   );
 }

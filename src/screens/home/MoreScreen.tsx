@@ -1,23 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { SectionRows } from '@/components/home/SectionRows';
+import { SectionTiles } from '@/components/home/SectionTiles';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
+import { DAILY_SECTIONS, STUDY_SECTIONS } from '@/constants/sections';
 import { homeStrings } from '@/constants/strings/home';
-import { settingsStrings } from '@/constants/strings/settings';
 
 export function MoreScreen(): ReactElement {
-  const navigation = useNavigation();
   return (
     <ScrollScreen title={homeStrings.tabs.more}>
-      <ListGroup>
-        <ListRow
-          icon={Settings}
-          title={settingsStrings.title}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </ListGroup>
+      <SectionTiles sections={DAILY_SECTIONS} />
+      <SectionRows sections={['Inbox', 'Widgets', 'Account', 'Settings']} />
+      <SectionTiles title={homeStrings.groups.study} sections={STUDY_SECTIONS} />
     </ScrollScreen>
   );
 }
