@@ -34,7 +34,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { sectionStrings } from './strings/home';
 
 /** The name of a route that opens without parameters. */
-export type SectionName = keyof typeof sectionStrings;
+export type SectionName = keyof typeof sectionStrings & keyof ReactNavigation.RootParamList;
 
 export const SECTION_ICONS: Record<SectionName, LucideIcon> = {
   Plan: CalendarCheck,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,7 +14,7 @@ export function SectionRows({ sections }: { sections: SectionName[] }): ReactEle
           key={section}
           {...sectionStrings[section]}
           icon={SECTION_ICONS[section]}
-          onPress={() => navigation.navigate(section)}
+          onPress={() => navigation.dispatch(CommonActions.navigate(section))}
         />
       ))}
     </ListGroup>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tile, TileGrid } from '@/components/ui/Tile';
@@ -18,7 +18,7 @@ export function SectionTiles({ title, sections }: { title?: string; sections: Se
             {...sectionStrings[section]}
             icon={SECTION_ICONS[section]}
             tone={TILE_TONES[index % TILE_TONES.length]}
-            onPress={() => navigation.navigate(section)}
+            onPress={() => navigation.dispatch(CommonActions.navigate(section))}
           />
         ))}
       </TileGrid>
