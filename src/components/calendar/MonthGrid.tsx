@@ -43,6 +43,7 @@ export function MonthGrid({ month, selectedDate, onSelectDate }: MonthGridProps)
             <YStack key={weekday} flex={1} flexBasis={0}>
               {gridDay && (
                 <DayCell
+                  key={gridDay.day.date}
                   {...gridDay}
                   isSelected={gridDay.day.date === selectedDate}
                   onPress={() => onSelectDate(gridDay.day.date)}

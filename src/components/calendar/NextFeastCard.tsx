@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/layout';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { useCurrentDate } from '@/hooks/useClock';
 import { countDaysUntilOccasion, findNextFeast } from '@/lib/calendar/occasions';
-import { Pill } from './Pill';
 
 export function NextFeastCard(): ReactElement {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function NextFeastCard(): ReactElement {
           <AppText variant="label" color="secondaryText">
             {calendarStrings.nextFeast}
           </AppText>
-          <Pill text={countdown} fill="primary" />
+          <Badge label={countdown} tone="primary" />
         </XStack>
         <AppText variant="display" color="primary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {feast.name}

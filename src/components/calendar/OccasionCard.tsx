@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { countDaysUntilOccasion, type Occasion } from '@/lib/calendar/occasions';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import { Pill } from './Pill';
 
 type OccasionCardProps = { occasion: Occasion; currentDate: IsoDate };
 
@@ -33,7 +33,7 @@ export function OccasionCard({ occasion, currentDate }: OccasionCardProps): Reac
           >
             {occasion.name}
           </AppText>
-          <Pill text={countdown} fill={occasion.kind === 'fast' ? 'sandFill' : 'selected'} />
+          <Badge label={countdown} tone={occasion.kind === 'fast' ? 'warning' : 'neutral'} />
         </XStack>
         <AppText variant="small" color="mutedText">
           {datesText}
