@@ -25,7 +25,7 @@ export function ReportCard({ group }: { group: ReportGroup }): ReactElement {
   );
 
   return (
-    <Card gap={12}>
+    <Card testID="report-card" gap={12}>
       <XStack flexWrap="wrap" gap={8} alignItems="center">
         <AppText variant="label">
           {commentId === null ? strings.request : strings.comment}،{' '}

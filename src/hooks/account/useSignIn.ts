@@ -4,7 +4,12 @@ import { classifyFailure, type Failure, OfflineError } from '@/lib/network/failu
 import { useServices } from '@/providers/ServicesProvider';
 import { signIn } from '@/repository/firestore/authentication';
 
-type SignInState = { isPending: boolean; failure: Failure | null; startSignIn(): void; cancelSignIn(): void };
+export type SignInState = {
+  isPending: boolean;
+  failure: Failure | null;
+  startSignIn(): void;
+  cancelSignIn(): void;
+};
 
 /** Leaving the screen cancels a sign-in in progress. */
 export function useSignIn(): SignInState {

@@ -11,7 +11,7 @@ import { MessageState } from '@/components/ui/MessageState';
 import { accountStrings } from '@/constants/strings/account';
 import { commonStrings } from '@/constants/strings/common';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useSignIn } from '@/hooks/account/useSignIn';
+import { type SignInState, useSignIn } from '@/hooks/account/useSignIn';
 import { useCloseScreen } from '@/hooks/network/useCloseScreen';
 import { useUid } from '@/store/network/session';
 
@@ -19,11 +19,12 @@ const strings = accountStrings.signIn;
 
 /** Opens over the screen that needs an account, which stays mounted with whatever was typed in it. */
 export function SignInScreen(): ReactElement {
-  return useUid() === null ? <EmailStep /> : <DisplayNameStep />;
+  // Held here, because `EmailStep` unmounts as soon as there is a uid and that would cancel the sign-in.
+  const signInState = useSignIn();
+  return useUid() === null ? <EmailStep {...signInState} /> : <DisplayNameStep />;
 }
 
-function EmailStep(): ReactElement {
-  const { isPending, failure, startSignIn, cancelSignIn } = useSignIn();
+function EmailStep({ isPending, failure, startSignIn, cancelSignIn }: SignInState): ReactElement {
   return (
     <ScrollScreen
       title={strings.title}
