@@ -1,0 +1,59 @@
+import type { Definition, DictionaryEntry } from '@/lib/dictionary/dictionaryPack';
+import { createEntryKey } from '@/lib/dictionary/titleSearch';
+import { demoteHeadings } from '../headings';
+
+/** A definition with the titles that it links to. Without blocks, it is only a pointer to those titles. */
+export type Draft = Definition & { linkedTitles: string[] };
+
+/**
+ * Returns one record for each key, in key order. A record without definitions redirects to its first related
+ * title. Links to titles that have no definition are dropped, and so are redirects that are left without one.
+ */
+export function mergeDrafts(drafts: Draft[]): DictionaryEntry[] {
+  const draftsByKey = new Map<string, Draft[]>();
+  for (const draft of drafts) {
+    const key = createEntryKey(draft.title);
+    draftsByKey.set(key, [...(draftsByKey.get(key) ?? []), draft]);
+  }
+
+  function findDefinedTitle(title: string): string | undefined {
+    return draftsByKey.get(createEntryKey(title))?.find(hasText)?.title;
+  }
+
+  return [...draftsByKey]
+    .sort(([firstKey], [secondKey]) => compareKeys(firstKey, secondKey))
+    .map(([, keyDrafts]): DictionaryEntry => {
+      const { title } = keyDrafts.find(hasText) ?? keyDrafts[0];
+      const relatedTitles = keyDrafts
+        .flatMap((draft) => draft.linkedTitles)
+        .flatMap((linkedTitle) => findDefinedTitle(linkedTitle) ?? []);
+      return {
+        title,
+        definitions: mergeDefinitions(keyDrafts.filter(hasText)),
+        relatedTitles: [...new Set(relatedTitles)].filter((relatedTitle) => relatedTitle !== title),
+      };
+    })
+    .filter(({ definitions, relatedTitles }) => definitions.length > 0 || relatedTitles.length > 0);
+}
+
+/** Orders by the Arabic alphabet, with numbers such as «٦٦٦» last. */
+function compareKeys(firstKey: string, secondKey: string): number {
+  const numberOrder = Number(/^\d/.test(firstKey)) - Number(/^\d/.test(secondKey));
+  return numberOrder || (firstKey < secondKey ? -1 : 1);
+}
+
+function hasText(draft: Draft): boolean {
+  return draft.blocks.length > 0;
+}
+
+/** Joins what one source says under one spelling. */
+function mergeDefinitions(drafts: Draft[]): Definition[] {
+  const definitions: Definition[] = [];
+  for (const { source, title, blocks: draftBlocks } of drafts) {
+    const blocks = demoteHeadings(draftBlocks);
+    const definition = definitions.find((other) => other.source === source && other.title === title);
+    if (definition) definition.blocks.push(...blocks);
+    else definitions.push({ source, title, blocks });
+  }
+  return definitions;
+}
