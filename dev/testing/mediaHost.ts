@@ -6,6 +6,15 @@ import express from 'express';
 import { computeDigest, writeNestedFile } from '../../scripts/publishing/uploadDirectory';
 import { LOOPBACK_HOST } from '../address';
 
+export async function listenOnFreePort(app) {
+  const server = app.listen(0, LOOPBACK_HOST);
+  await once(server, 'listening');
+  return {
+    url: `http://${LOOPBACK_HOST}:${server.address().port}`,
+    stop: () => server.close().closeAllConnections(),
+  };
+}
+
 /** Gives each test of the calling file a static HTTP server over an empty directory. */
 export function setUpMediaHost() {
   const host = {
@@ -41,13 +50,12 @@ export function setUpMediaHost() {
       host.requests.push({ path: request.path, range: request.headers.range });
       (host.overrides.shift() ?? serveFile)(request, response, next);
     });
-    server = app.listen(0, LOOPBACK_HOST);
-    await once(server, 'listening');
-    host.url = `http://${LOOPBACK_HOST}:${server.address().port}`;
+    server = await listenOnFreePort(app);
+    host.url = server.url;
   });
 
   afterEach(() => {
-    server.close().closeAllConnections();
+    server.stop();
     rmSync(host.directory, { recursive: true });
   });
 

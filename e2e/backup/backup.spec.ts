@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { FIXTURE_BYTES, FIXTURE_PASSPHRASE } from '../fixtures/backupFixture';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { confirmRestore, createBackup, pickBackup, unlockBackup } from './backup';
 
@@ -42,4 +43,24 @@ test('remembers the hint and never stores the passphrase', async ({ page }) => {
 
   await expect(page.getByLabel(/^تلميح/)).toHaveValue('الصلاة الربانية');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(PASSPHRASE);
+});
+
+test('schedules the restored reminders without a restart', async ({ page }) => {
+  await openApp(page, '/backup?mode=restore');
+  await pickBackup(page, FIXTURE_BYTES);
+  await unlockBackup(page, FIXTURE_PASSPHRASE);
+
+  await confirmRestore(page);
+
+  const readTitles = () =>
+    page.evaluate(() => [...window.previewNotifications.scheduledById.values()].map(({ title }) => title));
+  await expect.poll(readTitles).toContain('صلاة الأسرة');
+});
+
+test('names the cause when the file is truncated', async ({ page }) => {
+  await openApp(page, '/backup?mode=restore');
+
+  await pickBackup(page, FIXTURE_BYTES.subarray(0, 1000));
+
+  await expect(getVisibleText(page, 'ملف النسخة ناقص أو تالف')).toBeVisible();
 });

@@ -70,6 +70,7 @@ function DownloadControls({ chapter, canStream, onDelete }: AudioChapterRowProps
   if (state === 'ready') {
     return <IconButton icon={Trash} label={audioStrings.formatDeleteLabel(reference)} onPress={onDelete} />;
   }
+  if (!state && !canStream) return null;
   if (!state) {
     const label = audioStrings.formatDownloadLabel(reference);
     return (
@@ -77,7 +78,7 @@ function DownloadControls({ chapter, canStream, onDelete }: AudioChapterRowProps
         icon={Download}
         color="primary"
         label={label}
-        disabled={!canStream}
+
         onPress={startDownload}
       />
     );

@@ -41,10 +41,10 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
         style={{ height: MIN_TOUCH_SIZE }}
       />
       <XStack marginTop={-8} justifyContent="space-between" pointerEvents="none">
-        <AppText variant="caption" color="mutedText">
+        <AppText variant="small" color="mutedText">
           {formatDuration(drag?.currentSec ?? positionSec)}
         </AppText>
-        <AppText variant="caption" color="mutedText">
+        <AppText variant="small" color="mutedText">
           {formatDuration(durationSec)}
         </AppText>
       </XStack>

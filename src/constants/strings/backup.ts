@@ -59,5 +59,10 @@ export const backupStrings = {
     notes: 'الملاحظات',
     bookmarks: 'العلامات',
     highlights: 'التظليلات',
+    planDays: 'أيام الخطة المقروءة',
+    reminders: 'التذكيرات',
+    favoriteHymns: 'الترانيم المفضلة',
+    savedMessages: 'الرسائل المحفوظة',
+    gameLevels: 'مستويات الألعاب',
   },
 };

@@ -97,9 +97,9 @@ export function createPlaybackController(dependencies: Dependencies): PlaybackCo
     const { item, sleepTimer } = getState();
     if (!item) return;
     const nextTarget = findAdjacentTarget(item.target, 1);
-    if (nextTarget && sleepTimer.option !== 'endOfItem')
-      await playTarget(nextTarget, () => stopBefore(nextTarget));
-    else stopBefore(nextTarget ?? item.target);
+    if (!nextTarget) return stopBefore(item.target);
+    if (sleepTimer.option === 'endOfItem') return stopBefore(nextTarget);
+    await playTarget(nextTarget, () => stopBefore(nextTarget));
   }
 
   /** Stops so that listening later continues from the start of `target`. */

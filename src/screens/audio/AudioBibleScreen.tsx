@@ -24,8 +24,8 @@ import { listeningPositionStore } from '@/store/media/playback';
 import { useStoredEntries } from '@/store/persistence';
 
 function getRecentBook(): number {
-  return parsePassageIdOrThrow(listeningPositionStore.getValue()?.chapterId ?? biblePositionStore.getValue())
-    .book;
+  const passageId = listeningPositionStore.getValue()?.chapterId ?? biblePositionStore.getValue();
+  return parsePassageIdOrThrow(passageId).book;
 }
 
 export function AudioBibleScreen({ route }: StaticScreenProps<{ book?: string } | undefined>): ReactElement {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { PlayableRow } from '@/components/audio/PlayableRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { AppText } from '@/components/ui/AppText';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { MessageState } from '@/components/ui/MessageState';
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -11,13 +12,7 @@ import { commonStrings } from '@/constants/strings/common';
 import { musicStrings } from '@/constants/strings/music';
 import { useMusicCatalog } from '@/hooks/music/useMusicCatalog';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Track } from '@/lib/audio/catalogs';
 import { formatDuration } from '@/lib/audio/quantityFormat';
-
-function formatTrackDetails({ album, durationSec }: Track): string {
-  const duration = formatDuration(durationSec);
-  return album ? musicStrings.formatAlbumAndDuration(album, duration) : duration;
-}
 
 export function MusicScreen(): ReactElement {
   const isOnline = useIsOnline();
@@ -48,7 +43,12 @@ export function MusicScreen(): ReactElement {
               itemId={item.id}
               target={{ kind: 'track', tracks: catalog.tracks, index }}
               title={item.title}
-              subtitle={formatTrackDetails(item)}
+              subtitle={item.album}
+              trailing={
+                <AppText variant="small" color="mutedText">
+                  {formatDuration(item.durationSec)}
+                </AppText>
+              }
             />
           )}
           ListEmptyComponent={

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { BackupError } from '@/lib/backup/backupError';
 import { parseOrThrowCorrupt } from '@/lib/backup/backupFile';
+import { BROADCAST_RECIPIENT } from '@/lib/inbox/documents';
+import { savedMessagesStore } from '../network/messages';
+import { sessionStore } from '../network/session';
 import { PERSISTED_STORES } from '../persistedStores';
 import type { Entries, PersistedStore } from '../persistence/database';
 import {
@@ -25,11 +28,17 @@ function mapEntries<T, U>(entries: Entries<T>, convert: (value: T) => U): Entrie
   return Object.fromEntries(Object.entries(entries).map(([key, value]) => [key, convert(value)]));
 }
 
+/** Whoever makes a backup can decrypt it, so it leaves out personal messages to other accounts. */
+function getVisibleMessages(): Entries {
+  const recipientUids = [BROADCAST_RECIPIENT, sessionStore.getValue().uid];
+  const entries = Object.entries(savedMessagesStore.state.getState());
+  return Object.fromEntries(entries.filter(([, { recipientUid }]) => recipientUids.includes(recipientUid)));
+}
+
 export function createSnapshot(createdAt: Date): Snapshot {
-  return {
-    createdAt,
-    entriesByStore: new Map(BACKED_UP_STORES.map((store) => [store, store.state.getState()])),
-  };
+  const entriesByStore = new Map(BACKED_UP_STORES.map((store) => [store, store.state.getState()]));
+  entriesByStore.set(savedMessagesStore, getVisibleMessages());
+  return { createdAt, entriesByStore };
 }
 
 export function serializeSnapshot({ createdAt, entriesByStore }: Snapshot): string {

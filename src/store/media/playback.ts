@@ -52,10 +52,8 @@ export function saveListeningPosition(toleranceSec: number): void {
 
   const savedPosition = listeningPositionStore.getValue();
   const wholeSeconds = Math.floor(positionSec);
-  if (
+  const isSaved =
     savedPosition?.chapterId === item.id &&
-    Math.abs(savedPosition.positionSec - wholeSeconds) <= toleranceSec
-  )
-    return;
-  listeningPositionStore.setValue({ chapterId: item.id, positionSec: wholeSeconds });
+    Math.abs(savedPosition.positionSec - wholeSeconds) <= toleranceSec;
+  if (!isSaved) listeningPositionStore.setValue({ chapterId: item.id, positionSec: wholeSeconds });
 }
