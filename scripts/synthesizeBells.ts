@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { BELLS_FILE_NAME } from '@/lib/reminders/notification';
 import { ROOT_DIRECTORY } from '../content/paths';
 import { runCommand } from '../content/runCommand';
 
-const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets', 'sounds', 'church_bells.wav');
+const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets', 'sounds', BELLS_FILE_NAME);
 const SAMPLE_RATE = 22_050;
 const BYTES_PER_SAMPLE = 2;
 const PEAK_SAMPLE_VALUE = 29_000;

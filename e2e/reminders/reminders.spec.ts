@@ -59,11 +59,12 @@ test('a row says that notifications are off after a refusal, and recovers once t
   await page.goto('/reminders');
   page.once('dialog', (dialog) => dialog.dismiss());
   await getButton(page, 'ابدأ').click();
-  await expect(getButton(page, 'فتح الإعدادات')).toBeVisible();
   await page.getByRole('switch', { name: 'صلاة باكر' }).click();
+  // The first link is the screen's banner.
+  const rowLink = getButton(page, 'الإشعارات متوقفة، فتح الإعدادات').nth(1);
 
   page.once('dialog', (dialog) => dialog.accept());
-  await getButton(page, 'الإشعارات متوقفة، فتح الإعدادات').click();
+  await rowLink.click();
 
   await expect(getVisibleText(page, 'كل يوم، التنبيه القادم غدًا')).toBeVisible();
   await expect(getVisibleText(page, 'الإشعارات متوقفة')).toHaveCount(0);

@@ -29,7 +29,7 @@ auditScreens({
     await openWithReminders(page, '/reminders');
   },
   async reminderRefusalSheet(page) {
-    const [firstReminder, ...otherReminders] = createSixDayReminders(10);
+    const [firstReminder, ...otherReminders] = createSixDayReminders(9);
     await openWithReminders(page, '/reminders', [{ ...firstReminder, enabled: false }, ...otherReminders]);
     await page.getByRole('switch', { name: 'وقت الصلاة', checked: false }).click();
   },

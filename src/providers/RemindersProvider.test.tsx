@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useChurchModeStore } from '@/store/churchMode';
 import { replaceStoreEntries } from '@/store/persistence/database';
 import { remindersStore } from '@/store/reminders/reminders';
+import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { createFakePackReader } from '../../dev/fakes/fakePackSource';
 import {
   createPreferenceEntries,
@@ -36,8 +37,9 @@ beforeEach(() => AppState.addEventListener.mockClear());
 
 it('does no scheduling or widget work before the first screen has loaded', async () => {
   const packReader = { ...createFakePackReader({}), readJson: () => new Promise(() => {}) };
-  const { keyValueStorage } = await renderApp('', { entries, serviceOverrides: { packReader } });
+  const keyValueStorage = createFakeKeyValueStorage();
   jest.spyOn(keyValueStorage, 'getItem');
+  await renderApp('', { entries, serviceOverrides: { packReader, keyValueStorage } });
 
   await waitForScheduleSync();
 

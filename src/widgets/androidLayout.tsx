@@ -51,16 +51,14 @@ function renderText(styledText: StyledText, widget: StyledWidget): ReactElement 
           width: 'match_parent',
           height: 0,
           flex: 1,
+          justifyContent: 'center',
           marginVertical: metrics.margin,
           paddingRight: metrics.inset,
           borderRightWidth: metrics.ruleWidth,
           borderColor: colors.rule as HexColor,
         }}
       >
-        <TextWidget
-          text={text}
-          style={{ ...textStyle, height: 'match_parent', adjustsFontSizeToFit: true }}
-        />
+        <TextWidget text={text} style={{ ...textStyle, adjustsFontSizeToFit: true }} />
       </FlexWidget>
     );
   }

@@ -1,9 +1,4 @@
-import type {
-  AppNotification,
-  NotificationTrigger,
-  ScheduledNotification,
-} from '@/lib/reminders/notification';
-import { getNextOccurrence } from '@/lib/reminders/reminder';
+import type { AppNotification, ScheduledNotification } from '@/lib/reminders/notification';
 import type { NotificationPermission, Notifications } from '@/services/reminders/notifications';
 
 export type FakeNotifications = Notifications & {
@@ -50,13 +45,4 @@ export function createFakeNotifications(overrides: Partial<FakeNotifications> = 
     ...overrides,
   };
   return fake;
-}
-
-/** Returns the first instant after `instant` at which `trigger` fires, if there is one. */
-export function getNextTriggerTime(trigger: NotificationTrigger, instant: Date): Date | undefined {
-  if (trigger.type === 'once')
-    return trigger.timestamp > instant.getTime() ? new Date(trigger.timestamp) : undefined;
-
-  const weekdays = trigger.type === 'weekly' ? [trigger.weekday] : [];
-  return getNextOccurrence({ time: trigger.time, repeat: trigger.type, weekdays }, instant);
 }

@@ -1,6 +1,7 @@
-import type { AppNotification } from '@/lib/reminders/notification';
+import type { AppNotification, NotificationTrigger } from '@/lib/reminders/notification';
+import { getNextOccurrence } from '@/lib/reminders/reminder';
 import type { NotificationPermission, Notifications } from '@/services/reminders/notifications';
-import { createFakeNotifications, getNextTriggerTime } from '../../fakes/reminders/fakeNotifications';
+import { createFakeNotifications } from '../../fakes/reminders/fakeNotifications';
 import { playBells, showBanner } from './notificationBanner';
 
 const PERMISSION_KEY = 'preview/notificationPermission';
@@ -28,6 +29,7 @@ export function createPreviewNotifications(): Notifications {
       // `AppState` reports this event as a return to the foreground.
       document.dispatchEvent(new Event('visibilitychange'));
     },
+    openExactAlarmSettings: async () => alert('يفتح الهاتف هنا إعداد «المنبهات والتذكيرات».'),
     showNotification: async (notification) => deliverNotification(notification),
   });
 
@@ -49,4 +51,13 @@ export function createPreviewNotifications(): Notifications {
 
   Object.assign(window, { previewNotifications: notifications });
   return notifications;
+}
+
+/** Returns the first instant after `instant` at which `trigger` fires, if there is one. */
+function getNextTriggerTime(trigger: NotificationTrigger, instant: Date): Date | undefined {
+  if (trigger.type === 'once')
+    return trigger.timestamp > instant.getTime() ? new Date(trigger.timestamp) : undefined;
+
+  const weekdays = trigger.type === 'weekly' ? [trigger.weekday] : [];
+  return getNextOccurrence({ time: trigger.time, repeat: trigger.type, weekdays }, instant);
 }

@@ -1,24 +1,25 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { commonStrings } from '@/constants/strings/common';
 import { notificationStrings } from '@/constants/strings/notifications';
-import { useNotificationActions } from '@/hooks/reminders/useNotificationActions';
 import {
   invalidateSchedule,
   useAreNotificationsOff,
   useNotificationStatusStore,
 } from '@/store/reminders/notificationStatus';
+import { NotificationsOffLink } from './NotificationsOffLink';
 
 /** Reports a missing permission or a failure to schedule. */
 export function NotificationStatusBanner(): ReactElement | null {
-  const { enableAction } = useNotificationActions();
   const areNotificationsOff = useAreNotificationsOff();
   const hasSchedulingFailed = useNotificationStatusStore((status) => status.hasSchedulingFailed);
 
   if (areNotificationsOff) {
     return (
-      <Banner tone="warning" icon={BellOff} message={notificationStrings.offHint} action={enableAction} />
+      <YStack borderWidth={1} borderRadius="medium" borderColor="warning" backgroundColor="warningFill">
+        <NotificationsOffLink />
+      </YStack>
     );
   }
   if (!hasSchedulingFailed) return null;

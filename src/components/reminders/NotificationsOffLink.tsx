@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { notificationStrings } from '@/constants/strings/notifications';
 import { useNotificationActions } from '@/hooks/reminders/useNotificationActions';
 
-/** Goes under a row that is switched on while the app has no permission to notify. */
+/** Says that the app has no permission to notify, and leads to where it is granted. */
 export function NotificationsOffLink(): ReactElement {
   const { enableAction } = useNotificationActions();
   return (

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { WIDGET_FONTS } from '@/constants/widgetFonts';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { WidgetContent, WidgetName } from '@/lib/widgets/widgetContent';
-import { styleWidget } from '@/lib/widgets/widgetStyle';
+import { type StyledText, styleWidget } from '@/lib/widgets/widgetStyle';
 
 /** About the default size of each widget on a home screen. */
 const SIZES: Record<WidgetName, ViewStyle> = {
@@ -23,7 +23,7 @@ export function WidgetPreview({ name, content }: { name: WidgetName; content: Wi
     content,
     useThemeName() === 'light' ? 'light' : 'dark',
   );
-  const decorationStyles = {
+  const decorationStyles: Record<StyledText['decoration'], ViewStyle> = {
     none: {},
     card: {
       marginVertical: metrics.margin,
@@ -33,6 +33,7 @@ export function WidgetPreview({ name, content }: { name: WidgetName; content: Wi
     },
     rule: {
       flexGrow: 1,
+      justifyContent: 'center',
       marginVertical: metrics.margin,
       paddingStart: metrics.inset,
       borderStartWidth: metrics.ruleWidth,

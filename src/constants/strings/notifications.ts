@@ -12,7 +12,6 @@ export const notificationStrings = {
   hourBody: 'حان موعد الصلاة. اضغط لتفتح الأجبية.',
   lastVerseTitle: 'آية اليوم: افتح منجلية لتصلك آية الغد',
   off: 'الإشعارات متوقفة',
-  offHint: 'الإشعارات متوقفة، فلن تصلك التذكيرات ولا آية اليوم.',
   allow: 'السماح',
   openSettings: 'فتح الإعدادات',
   schedulingFailed: 'تعذّر ضبط بعض التنبيهات على الهاتف.',
@@ -34,7 +33,7 @@ export const notificationStrings = {
   testBody: 'إشعارات منجلية تصل إلى هاتفك.',
   soundPreviewBody: 'هكذا يصلك التذكير.',
   exactAlarms: 'التنبيه في الموعد تمامًا',
-  exactAlarmsHint: 'اسمح بـ«المنبهات والتذكيرات»، وإلا فقد يتأخر التنبيه حتى ساعة',
+  exactAlarmsHint: 'اسمح بـ«المنبهات والتذكيرات» لئلا يتأخر',
   systemSettings: 'إعدادات الهاتف',
   churchModeHint: 'لا يصدر التطبيق صوت تنبيه ما دام وضع الكنيسة على الشاشة.',
 };

@@ -40,6 +40,7 @@ export const reminderStrings = {
   confirmTime: 'تم',
   formatSlotShortage,
   formatExcessCount,
+  formatEveryDayExcept: (weekday: string): string => `كل يوم عدا ${weekday}`,
   formatList: (items: string[]): string => items.join(' و'),
   editor: {
     name: 'الاسم (اختياري)',

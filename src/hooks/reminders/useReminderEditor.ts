@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 import { commonStrings } from '@/constants/strings/common';
 import { reminderStrings } from '@/constants/strings/reminders';
 import type { ReminderSettings } from '@/lib/reminders/reminder';
@@ -41,6 +41,13 @@ export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
+  function saveSettings(settings: ReminderSettings): void {
+    const { refusal } = saveReminder({ ...settings, id });
+    if (refusal) return setError('root', { message: refusal });
+    showToast(reminderStrings.saved);
+    setIsFinished(true);
+  }
+
   return {
     control,
     refusal: formState.errors.root?.message,
@@ -51,12 +58,7 @@ export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?
       },
       onClose: () => setBlockedAction(undefined),
     },
-    submitForm: handleSubmit((settings) => {
-      const { refusal } = saveReminder({ ...settings, id });
-      if (refusal) return setError('root', { message: refusal });
-      showToast(reminderStrings.saved);
-      setIsFinished(true);
-    }),
+    submitForm: handleSubmit(saveSettings, reportFirstError),
     deleteReminder() {
       const settings = remindersStore.getEntry(id);
       if (!settings) return;
@@ -68,4 +70,10 @@ export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?
       setIsFinished(true);
     },
   };
+}
+
+/** The field also shows its error, but it can be scrolled out of view. */
+function reportFirstError(errors: FieldErrors<ReminderFormValues>): void {
+  const [{ message }] = Object.values(errors);
+  if (message) showToast(message);
 }

@@ -11,7 +11,7 @@ export type PassageTexts = Partial<Record<string, string>>;
 
 type NotificationContent = Omit<AppNotification, 'id'>;
 
-/** More than an expanded notification shows, and more than any daily verse. */
+/** More than an expanded notification shows. */
 const MAX_TEXT_LENGTH = 1000;
 
 export function getReminderTitle(reminder: ReminderSettings): string {

@@ -12,8 +12,12 @@ it.each([
   expect(formatClockTime(time)).toBe(expected);
 });
 
-it('lists weekdays in the order of the week', () => {
-  expect(formatWeekdays(createReminder({ repeat: 'weekly', weekdays: [5, 3] }))).toBe('الأربعاء والجمعة');
+it.each([
+  [[5, 3], 'الأربعاء والجمعة'],
+  [[1, 2, 3, 4, 5, 6], 'كل يوم عدا الأحد'],
+  [[0, 1, 2, 3, 4, 5, 6], 'كل يوم'],
+])('formats the weekdays %j as %s', (weekdays, expected) => {
+  expect(formatWeekdays(createReminder({ repeat: 'weekly', weekdays }))).toBe(expected);
 });
 
 it.each([

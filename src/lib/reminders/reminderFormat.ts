@@ -3,7 +3,7 @@ import { formatGregorianMonthDay, formatWeekday, WEEKDAY_NAMES } from '../calend
 import { addDaysToIsoDate, getLocalIsoDate } from '../dates/isoDate';
 import { formatDigits } from '../text/digits';
 import { type ClockTime, parseClockTime } from './clockTime';
-import { getNextOccurrence, isEveryDay, listActiveWeekdays, type Recurrence } from './reminder';
+import { getNextOccurrence, listActiveWeekdays, type Recurrence } from './reminder';
 
 /** «٦:٠٥ ص» */
 export function formatClockTime(time: ClockTime): string {
@@ -12,10 +12,13 @@ export function formatClockTime(time: ClockTime): string {
   return `${formatDigits(`${hour % 12 || 12}:${time.slice(3)}`)} ${period}`;
 }
 
-/** «كل يوم», or «الأربعاء والجمعة» */
+/** «كل يوم», «كل يوم عدا الأحد», or «الأربعاء والجمعة» */
 export function formatWeekdays(recurrence: Recurrence): string {
-  if (isEveryDay(recurrence)) return reminderStrings.repeats.daily;
-  return reminderStrings.formatList(listActiveWeekdays(recurrence).map((weekday) => WEEKDAY_NAMES[weekday]));
+  const activeNames = listActiveWeekdays(recurrence).map((weekday) => WEEKDAY_NAMES[weekday]);
+  const inactiveNames = WEEKDAY_NAMES.filter((name) => !activeNames.includes(name));
+  if (inactiveNames.length === 0) return reminderStrings.repeats.daily;
+  if (inactiveNames.length === 1) return reminderStrings.formatEveryDayExcept(inactiveNames[0]);
+  return reminderStrings.formatList(activeNames);
 }
 
 /** «التنبيه القادم غدًا», or «التنبيه القادم الأحد ١٠ يناير» */

@@ -3,7 +3,7 @@ import { APP_LINK_PREFIX } from '../links';
 import type { WidgetContent, WidgetTextVariant } from './widgetContent';
 
 /** In density-independent pixels. */
-export const WIDGET_METRICS = { padding: 14, radius: 20, inset: 8, margin: 4, cardRadius: 12, ruleWidth: 3 };
+const WIDGET_METRICS = { padding: 14, radius: 20, inset: 8, margin: 4, cardRadius: 12, ruleWidth: 3 };
 
 type TextStyle<Color> = {
   font: 'regular' | 'bold' | 'scripture';

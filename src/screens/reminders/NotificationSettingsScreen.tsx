@@ -1,4 +1,3 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Church from 'lucide-react-native/icons/church';
@@ -8,6 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { DailyVerseGroup } from '@/components/reminders/DailyVerseGroup';
+import { ExactAlarmGroup } from '@/components/reminders/ExactAlarmGroup';
 import { NotificationStatusBanner } from '@/components/reminders/NotificationStatusBanner';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -22,7 +22,7 @@ const KIND_ICONS = { hour: Church, prayer: HandHeart, verse: BookOpen, message: 
 
 export function NotificationSettingsScreen(): ReactElement {
   const { disabledKinds } = useNotificationPreferences();
-  const { sendTestNotification, openExactAlarmSettings, openSettings } = useNotificationActions();
+  const { sendTestNotification, openSettings } = useNotificationActions();
   return (
     <ScrollScreen title={strings.title}>
       <NotificationStatusBanner />
@@ -40,16 +40,9 @@ export function NotificationSettingsScreen(): ReactElement {
       </ListGroup>
       <ListGroup title={strings.deliveryTitle}>
         <ListRow icon={BellRing} title={strings.sendTest} onPress={sendTestNotification} />
-        {openExactAlarmSettings && (
-          <ListRow
-            icon={AlarmClock}
-            title={strings.exactAlarms}
-            subtitle={strings.exactAlarmsHint}
-            onPress={openExactAlarmSettings}
-          />
-        )}
         <ListRow icon={Smartphone} title={strings.systemSettings} onPress={openSettings} />
       </ListGroup>
+      <ExactAlarmGroup />
       <AppText variant="small" color="mutedText">
         {strings.churchModeHint}
       </AppText>

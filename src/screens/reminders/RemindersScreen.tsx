@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { DailyVerseGroup } from '@/components/reminders/DailyVerseGroup';
+import { ExactAlarmGroup } from '@/components/reminders/ExactAlarmGroup';
 import { NotificationStatusBanner } from '@/components/reminders/NotificationStatusBanner';
 import { ReminderList } from '@/components/reminders/ReminderList';
 import { Banner } from '@/components/ui/Banner';
@@ -26,6 +27,7 @@ export function RemindersScreen(): ReactElement {
         />
       )}
       <DailyVerseGroup />
+      <ExactAlarmGroup />
     </YStack>
   );
 

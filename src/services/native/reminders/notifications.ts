@@ -30,14 +30,17 @@ export function createNotifications(): Notifications {
   const hasExactAlarmSetting = Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_SETTING_API_LEVEL;
   let needsChannels = Platform.OS === 'android';
 
+  async function ensureChannels(): Promise<void> {
+    if (!needsChannels) return;
+    await Promise.all(NOTIFICATION_CHANNELS.map((id) => setNotificationChannelAsync(id, buildChannel(id))));
+    needsChannels = false;
+  }
+
   async function submitRequest(
     notification: AppNotification,
     trigger: NotificationTriggerInput,
   ): Promise<void> {
-    if (needsChannels) {
-      await Promise.all(NOTIFICATION_CHANNELS.map((id) => setNotificationChannelAsync(id, buildChannel(id))));
-      needsChannels = false;
-    }
+    await ensureChannels();
     await scheduleNotificationAsync({
       identifier: notification.id,
       content: buildContent(notification),
@@ -49,8 +52,11 @@ export function createNotifications(): Notifications {
     maxScheduledCount: Platform.OS === 'ios' ? IOS_MAX_SCHEDULED_COUNT : ANDROID_MAX_SCHEDULED_COUNT,
     // On Android only `status`, and not `granted`, reflects the app's switch in the system settings.
     getPermission: async () => (await getPermissionsAsync()).status,
-    requestPermission: async () =>
-      (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).status,
+    async requestPermission() {
+      // Android 13 can withhold the prompt from an app that has no channel.
+      await ensureChannels();
+      return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).status;
+    },
     openSettings: () => Linking.openSettings(),
     openExactAlarmSettings: hasExactAlarmSetting ? openExactAlarmSettings : undefined,
     listScheduledIds: async () =>
