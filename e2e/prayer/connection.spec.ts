@@ -4,22 +4,40 @@ import { countRequests, database, insertAccount, insertRequest } from './backend
 import { fillRequest, getField, openAppAs, test } from './pages';
 import { recordListeners } from './traffic';
 
-test('the cached feed opens offline and is live again when the connection returns', async ({ page }) => {
+async function openOwnFeed(page) {
   const account = await insertAccount('مينا');
-  const cachedRequest = await insertRequest(account, { anonymous: true });
+  const request = await insertRequest(account);
   await openAppAs(page, account, '/requests/mine');
-  await expect(getVisibleText(page, cachedRequest.title)).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => localStorage.queryCache))
-    .toMatch(new RegExp(`(?=.*blockedUsers)(?=.*${cachedRequest.id})`));
+  await expect(getVisibleText(page, request.title)).toBeVisible();
+  return request;
+}
 
+test('a feed subscribes again when the connection returns', async ({ page }) => {
+  const { author } = await openOwnFeed(page);
   await setAirplaneMode(page);
+  await expect(getVisibleText(page, 'يلزم الاتصال بالإنترنت')).toBeVisible();
+  const { title } = await insertRequest(author);
+
+  await setAirplaneMode(page, false);
+
+  await expect(getVisibleText(page, title)).toBeVisible();
+});
+
+test('a stored feed shows while the server is unreachable, and Retry reconnects', async ({ page }) => {
+  const { id, title, author } = await openOwnFeed(page);
+  const readQueryCache = () => page.evaluate(() => localStorage.queryCache);
+  await expect.poll(readQueryCache).toContain(id);
+  await expect.poll(readQueryCache).toContain('blockedUsers');
+
+  await page.route('**/Listen/channel*', (route) => route.abort());
   await page.reload();
-  await expect(getVisibleText(page, cachedRequest.title)).toBeVisible();
+  await expect(getVisibleText(page, title)).toBeVisible();
   await expect(getVisibleText(page, 'يلزم الاتصال بالإنترنت')).toBeVisible();
 
-  const laterRequest = await insertRequest(account);
-  await setAirplaneMode(page, false);
+  const laterRequest = await insertRequest(author);
+  await page.unroute('**/Listen/channel*');
+  // The button is already gone if the SDK's own retry came first.
+  await getButton(page, 'إعادة المحاولة').evaluateAll((buttons) => buttons[0]?.click());
   await expect(getVisibleText(page, laterRequest.title)).toBeVisible();
 });
 

@@ -7,9 +7,6 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import type { PagedQuery } from '@/hooks/network/usePagedQuery';
 import { LiveQueryState } from './LiveQueryState';
 
-/** A reader at the top sees new items arrive. Further down, the list holds still. */
-const VISIBLE_POSITION_OPTIONS = { autoscrollToTopThreshold: 80 };
-
 type LiveListProps<T> = {
   query: Pick<PagedQuery<T>, 'data' | 'error' | 'isOffline' | 'refetch'> & Partial<PagedQuery<T>>;
   renderItem(item: T): ReactElement;
@@ -36,7 +33,7 @@ export function LiveList<T extends { id: string }>({
         data={query.data ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <YStack paddingVertical={6}>{renderItem(item)}</YStack>}
-        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={query.loadNextPage}
         ListHeaderComponent={header}
         ListEmptyComponent={<LiveQueryState query={query}>{emptyState}</LiveQueryState>}
