@@ -74,10 +74,18 @@ describe('structure', () => {
     expect(convertHtml(html).map(getBlockText)).toEqual(['نص']);
   });
 
+  it('keeps a note that opens with a word spelled like "see"', () => {
+    expect(convertParagraph('شاهد الزور يكذب')).toEqual(['شاهد الزور يكذب']);
+  });
+
   it("drops an article's outline", () => {
     const html = '<p>تمهيد</p><p>نظرة عامة</p><p>• الكاتب</p><h2>الكاتب</h2><p>لوقا</p>';
 
     expect(convertHtml(html).map(getBlockText)).toEqual(['تمهيد', 'الكاتب', 'لوقا']);
+  });
+
+  it('starts a line at each bullet of a note', () => {
+    expect(convertParagraph('• أولًا. • ثانيًا.')).toEqual(['• أولًا.\n• ثانيًا.']);
   });
 
   it('numbers the items of an ordered list', () => {

@@ -7,7 +7,10 @@ import { convertRunsToInlines } from './inlines';
 const MAX_LINE_LENGTH = 200;
 
 const OUTLINE_TITLE_PATTERN = /^(نظره|معاينه)( عامه)?( تمهيديه)?$/;
-const SEE_ALSO_PATTERN = /^(انظر|راجع|شاهد) /;
+
+/** These words also open real text, as in «شاهد الزور», so a pointer needs a link or one of the longer forms. */
+const SEE_PATTERN = /^(انظر|راجع|شاهد) /;
+const SEE_ALSO_PATTERN = /^(انظر|راجع|شاهد) (ايضا|مقال|(ال)?ملاحظ)|^انظر( \S+){1,6}$/;
 
 /** Drops the article's own title, its outline, its "see also" lines, and headings with no text left under them. */
 export function convertParagraphsToBlocks(paragraphs: SourceParagraph[]): Block[] {
@@ -41,7 +44,8 @@ function hasWords(paragraph: SourceParagraph): boolean {
 }
 
 function isSeeAlsoLine(paragraph: SourceParagraph): boolean {
-  return paragraph.runs.every((run) => run.passages.length === 0) && matchesLine(paragraph, SEE_ALSO_PATTERN);
+  if (paragraph.runs.some((run) => run.passages.length > 0)) return false;
+  return matchesLine(paragraph, paragraph.linkedIds.length > 0 ? SEE_PATTERN : SEE_ALSO_PATTERN);
 }
 
 function isEmptySection({ headingLevel }: SourceParagraph, followingParagraphs: SourceParagraph[]): boolean {

@@ -20,7 +20,10 @@ export function convertRunsToInlines(runs: TextRun[]): Inline[] {
       inlines.push(inline);
     }
   }
-  return inlines.map(trimOuterInline).filter((inline) => inline !== '');
+  return inlines
+    .map(breakAtBullets)
+    .map(trimOuterInline)
+    .filter((inline) => inline !== '');
 }
 
 /** Joins neighbours that have the same target. The source also splits one range into two links at its dash. */
@@ -61,6 +64,11 @@ function createLinks(label: string, passages: Passage[]): Inline[] {
     return index === 0 ? [{ text: leadingWords + numbers, passageId }] : ['، ', { text: numbers, passageId }];
   });
   return [...links, label.slice(location.index + location[0].length)];
+}
+
+/** A study note separates its points with bullets inside one paragraph. */
+function breakAtBullets(inline: Inline): Inline {
+  return typeof inline === 'string' ? inline.replace(/ ?• ?/g, '\n• ') : inline;
 }
 
 function trimOuterInline(inline: Inline, index: number, inlines: Inline[]): Inline {

@@ -18,6 +18,8 @@ type ArticleRecord = {
   content_id: number | string;
   reference_id: number;
   title: string;
+  /** The verses of a study note, as `BBCCCVVV` or a range of two. In other sources, a sort key. */
+  index_reference: string;
   content: string;
   associations: { passage: { start_ref: string; end_ref: string }[] };
 };
@@ -33,9 +35,15 @@ export function readSourceArticles(sourceDirectory: string): (ArticleHeader & { 
       id: String(record.content_id),
       referenceId: String(record.reference_id),
       title: formatArticleText(record.title).trim(),
-      passages: record.associations.passage.flatMap(
-        (range) => parseNumericRange(range.start_ref, range.end_ref) ?? [],
-      ),
+      passages: listPassages(record),
       html: record.content,
     }));
+}
+
+/** The association of a note on a long section has only a part of it, so the note's own range comes first. */
+function listPassages({ index_reference: indexReference, associations }: ArticleRecord): Passage[] {
+  const rangeMatch = /^(\d{8})-(\d{8})$/.exec(indexReference);
+  const notePassage = rangeMatch && parseNumericRange(rangeMatch[1], rangeMatch[2]);
+  if (notePassage) return [notePassage];
+  return associations.passage.flatMap((range) => parseNumericRange(range.start_ref, range.end_ref) ?? []);
 }

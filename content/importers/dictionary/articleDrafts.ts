@@ -1,6 +1,7 @@
-import type { Block } from '@/lib/text/blocks';
+import type { Block, Inline } from '@/lib/text/blocks';
 import corrections from '../../data/dictionary/corrections.json';
 import type { ImportContext } from '../../packImporter';
+import { convertDescriptionToBlocks } from '../acai/descriptions';
 import { readArticles } from '../aquifer';
 import type { Draft } from './records';
 import { formatEntryTitle } from './titles';
@@ -24,9 +25,21 @@ export function readArticleDrafts(
 
   return articles.flatMap(({ id, title, blocks, linkedIds }) => {
     const linkedTitles = linkedIds.flatMap((linkedId) => titlesByLinkedId.get(linkedId) ?? []);
-    const draft = { source, title, blocks, linkedTitles };
+    const draft = { source, title, blocks: blocks.map(linkPlainReferences), linkedTitles };
     return COLLECTION_ARTICLE_IDS.includes(id) ? splitCollection(draft) : draft;
   });
+}
+
+/** Unlike the study notes, the dictionaries write `chapter:verse`, so a reference without a target can be read. */
+function linkPlainReferences(block: Block): Block {
+  if (block.type !== 'paragraph') return block;
+  const content = block.content.flatMap((inline): Inline[] => {
+    if (typeof inline !== 'string' || !inline.includes('\u200F:')) return [inline];
+    return convertDescriptionToBlocks(inline.replaceAll('\u200F', '')).flatMap((linkedBlock) =>
+      linkedBlock.type === 'paragraph' ? linkedBlock.content : [],
+    );
+  });
+  return { ...block, content };
 }
 
 /** Returns the introduction, which links to each species, and then the species. */

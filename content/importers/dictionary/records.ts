@@ -21,7 +21,7 @@ export function mergeDrafts(drafts: Draft[]): DictionaryEntry[] {
   }
 
   return [...draftsByKey]
-    .sort(([firstKey], [secondKey]) => compareKeys(firstKey, secondKey))
+    .sort(([firstKey], [secondKey]) => (createSortKey(firstKey) < createSortKey(secondKey) ? -1 : 1))
     .map(([, keyDrafts]): DictionaryEntry => {
       const { title } = keyDrafts.find(hasText) ?? keyDrafts[0];
       const relatedTitles = keyDrafts
@@ -36,10 +36,9 @@ export function mergeDrafts(drafts: Draft[]): DictionaryEntry[] {
     .filter(({ definitions, relatedTitles }) => definitions.length > 0 || relatedTitles.length > 0);
 }
 
-/** Orders by the Arabic alphabet, with numbers such as «٦٦٦» last. */
-function compareKeys(firstKey: string, secondKey: string): number {
-  const numberOrder = Number(/^\d/.test(firstKey)) - Number(/^\d/.test(secondKey));
-  return numberOrder || (firstKey < secondKey ? -1 : 1);
+/** A hamza sorts as the letter that carries it, and a number such as «٦٦٦» after every word. */
+function createSortKey(key: string): string {
+  return key.replaceAll('ؤ', 'و').replaceAll('ئ', 'ي').replace(/^\d/, '\uFFFF$&');
 }
 
 function hasText(draft: Draft): boolean {

@@ -3,7 +3,7 @@ import { formatCount } from '@/lib/text/plural';
 
 export const dictionaryStrings = {
   title: 'القاموس',
-  search: 'ابحث عن كلمة أو اسم',
+  search: 'ابحث عن كلمة',
   glossaries: { churchTerms: 'مصطلحات كنسية', vanDyckWords: 'كلمات صعبة' } satisfies Record<
     GlossaryId,
     string

@@ -17,6 +17,12 @@ export const libraryStrings = {
     themes: 'دراسات كتابية',
     profiles: 'سِيَر من الكتاب',
   } satisfies Record<ShelfId, string>,
+  descriptions: {
+    bibleStories: 'من الخلق إلى المجيء الثاني، بلغة سهلة',
+    bookIntroductions: 'خلفية السفر وكاتبه ورسالته',
+    themes: 'أفكار كبرى نتتبّعها عبر الأسفار',
+    profiles: 'حياة الآباء والأنبياء والملوك والرسل',
+  } satisfies Record<ShelfId, string>,
   search: 'ابحث في العناوين',
   noResults: 'لا يوجد عنوان مطابق',
   noResultsHint: 'جرّب كلمة واحدة من العنوان، أو امسح البحث لتتصفح الفهرس.',

@@ -34,7 +34,7 @@ export function LibraryScreen(): ReactElement {
                   key={shelfId}
                   {...SHELF_TILES[shelfId]}
                   title={libraryStrings.shelves[shelfId]}
-                  subtitle={libraryStrings.formatItemCount(shelfId, itemCounts[shelfId])}
+                  subtitle={`${libraryStrings.descriptions[shelfId]}\n${libraryStrings.formatItemCount(shelfId, itemCounts[shelfId])}`}
                   onPress={() => navigation.navigate('LibraryShelf', { shelfId })}
                 />
               ))}
