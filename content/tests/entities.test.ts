@@ -77,7 +77,7 @@ it.each([
   ['Joel 3:4', '29.3.4', [], ['Philistine', 'Tyre', 'Sidon']],
   ['the title of Psalm 51', '19.51.1', ['David', 'Nathan.2', 'Bathsheba'], []],
   ['John 4:5', '43.4.5', ['Israel', 'Joseph.10'], ['Samaria.2', 'Sychar']],
-  ['Hebrews 13:25, without the subscription of some manuscripts', '58.13.25', [], []],
+  ['Titus 3:15, which has no subscription in Van Dyck', '56.3.15', [], []],
 ])('finds the people and places of %s', async (_name, passageId, expectedPersonIds, expectedPlaceIds) => {
   expect(await readMentionedIds('people', passageId)).toEqual(expectedPersonIds);
   expect(await readMentionedIds('places', passageId)).toEqual(expectedPlaceIds);

@@ -34,7 +34,15 @@ it('selects nothing from an article that cites none of the verses', () => {
 it('keeps an article whole when its numbered list is part of the text', () => {
   const introduction = ['أ', 'ب', 'ج', 'د'].map((text) => createParagraph(text, '40.1'));
 
-  expect(selectTexts(...introduction, createParagraph('١. بند'), createParagraph('٢. بند'))).toHaveLength(6);
+  expect(
+    selectTexts(...introduction, createParagraph('١. بند', '40.2'), createParagraph('٢. بند')),
+  ).toHaveLength(6);
+});
+
+it('keeps an article whole when its numbered items cite no verse', () => {
+  expect(
+    selectTexts(createParagraph('مقدمة', '40.1'), createParagraph('١. منبع'), createParagraph('٢. منبع')),
+  ).toHaveLength(3);
 });
 
 it('drops the rest of a section whose opening is excluded', () => {

@@ -1,4 +1,4 @@
-import { containsVerse, parsePassageIdOrThrow, type VerseLocation } from '@/lib/bible/passage';
+import { containsVerse, parsePassageIdOrThrow, type Passage, type VerseLocation } from '@/lib/bible/passage';
 import { type Block, getBlockText } from '@/lib/text/blocks';
 import { convertToAsciiDigits } from '@/lib/text/digits';
 
@@ -31,7 +31,7 @@ function splitIntoSections(blocks: Block[]): Block[][] {
     starts.length === 0 || (starts[0].sectionNumber === 1 && starts[0].index > MAX_INTRODUCTION_BLOCK_COUNT);
   if (hasOneSubject) return [blocks];
 
-  return starts.map(({ index, sectionNumber }, position) => {
+  const sections = starts.map(({ index, sectionNumber }, position) => {
     const nextStart = starts.at(position + 1);
     // After a gap in the numbers, the following blocks may belong to a section whose opening is excluded.
     const precedesGap = nextStart !== undefined && nextStart.sectionNumber > sectionNumber + 1;
@@ -40,6 +40,10 @@ function splitIntoSections(blocks: Block[]): Block[][] {
       ...(precedesGap ? [] : blocks.slice(index + 1, nextStart?.index)),
     ];
   });
+
+  // Namesakes are introduced by their verses. The items of other lists, such as a river's sources, are not.
+  const citingSections = sections.filter((section) => listCitedPassages(section).length > 0);
+  return citingSections.length * 2 >= sections.length ? sections : [blocks];
 }
 
 /** Returns 0 for a block without a number. */
@@ -56,9 +60,13 @@ function removeSectionNumber(block: Block): Block {
     : block;
 }
 
-function countCitedVerses(section: Block[], verses: VerseLocation[]): number {
-  const citedPassages = section
+function listCitedPassages(section: Block[]): Passage[] {
+  return section
     .flatMap((block) => (block.type === 'paragraph' ? block.content : []))
     .flatMap((inline) => (typeof inline === 'string' ? [] : parsePassageIdOrThrow(inline.passageId)));
+}
+
+function countCitedVerses(section: Block[], verses: VerseLocation[]): number {
+  const citedPassages = listCitedPassages(section);
   return verses.filter((verse) => citedPassages.some((passage) => containsVerse(passage, verse))).length;
 }

@@ -21,6 +21,9 @@ const WORDING_CORRECTIONS: [RegExp, string][] = [
 /** Captures `chapter:verse` with an optional range end. */
 const LOCATION_CAPTURE = /(\d+ ?: ?\d+(?:[–-]\d+(?:: ?\d+)?)?)/;
 
+/** A name never spans a parenthesis, and in prose «في» is the preposition, not Philippians. */
+const NOT_BOOK_NAME_PATTERN = /\(|^في ?$/;
+
 /** «أخبار الأيام الأول» has the most. */
 const MAX_BOOK_NAME_WORD_COUNT = 3;
 
@@ -69,7 +72,7 @@ function findCitation(text: string, location: string, previousBook?: number): Ci
   const startIndexes = words.map(({ 0: word, index }) => (word.startsWith('و') ? index + 1 : index));
   for (const startIndex of startIndexes) {
     const bookName = text.slice(startIndex);
-    const passage = bookName.includes('(') ? null : parseReference(bookName + location);
+    const passage = NOT_BOOK_NAME_PATTERN.test(bookName) ? null : parseReference(bookName + location);
     if (passage) return { leadingText: text.slice(0, startIndex), passage };
   }
   return undefined;

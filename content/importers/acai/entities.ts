@@ -27,9 +27,9 @@ export type AcaiEntity = {
 /** A label is a name and an optional qualifier in parentheses. */
 const LABEL_PATTERN = /^([^(]*)(?:\((.*)\))?/;
 
-/** Articles about a book or a history are linked to people too, but are not biographies. */
+/** Articles about a book, a history or a tribe are linked too, but have another subject. */
 const OTHER_SUBJECT_PATTERN =
-  /\b(Books?|Gospel|Letters?|Epistle|Revelation|Apocalypse|History|Acts|Testament) (of|to)\b/;
+  /\b(Books?|Gospel|Letters?|Epistle|Revelation|Apocalypse|History|Acts|Additions|Tribe) (of|to)\b/;
 
 /** Needs the sources `acai` and `versification`. */
 export function readAcaiEntities(context: SourceContext, packName: EntityPackName): AcaiEntity[] {
@@ -82,6 +82,7 @@ function createEntity(
 ): AcaiEntity {
   const label = parseLabel(record);
   const vocalizedName = override.name ?? label.name;
+  const ownArticleIds = listArticleIds(record);
   const sourceDescription = record.localizations.arb.descriptions?.[0].description ?? '';
   return {
     id: removeTypePrefix(record.id),
@@ -95,7 +96,8 @@ function createEntity(
     ],
     description: override.description ?? correctDescription(sourceDescription),
     verses: sortDistinctVerses(applyVerseOverrides(verses, override)),
-    articleIds: override.articleIds ?? [...new Set(forms.flatMap(listArticleIds))],
+    articleIds:
+      override.articleIds ?? (ownArticleIds.length > 0 ? ownArticleIds : forms.flatMap(listArticleIds)),
     record,
     override,
   };

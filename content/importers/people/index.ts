@@ -1,5 +1,5 @@
 import type { PackImporter } from '../../packImporter';
-import { type AcaiEntity, readAcaiEntities } from '../acai/entities';
+import { readAcaiEntities } from '../acai/entities';
 import { buildEntityFiles, ENTITY_SOURCE_IDS } from '../acai/entityFiles';
 import { buildFamiliesById, resolveRelativeIds } from './family';
 
@@ -14,18 +14,16 @@ export const importer: PackImporter = {
 
     const people = entities.map((entity) => {
       const isFemale = entity.override.isFemale ?? entity.record.gender === 'female';
-      const father = entities.find(({ id }) => id === familiesById[entity.id].fatherId);
+      const { fatherId, motherId } = familiesById[entity.id];
+      const parentId = [fatherId, motherId].find((id) => id && !UNNAMED_ID_PATTERN.test(id));
+      const parent = entities.find(({ id }) => id === parentId);
+      const parentage = parent ? `${isFemale ? 'ابنة' : 'ابن'} ${parent.name}` : '';
       return {
         ...entity,
-        qualifier: entity.qualifier || formatPatronymic(father, isFemale),
+        qualifier: entity.qualifier || parentage,
         detailFields: { isFemale, relativeIds: resolveRelativeIds(entity.id, familiesById) },
       };
     });
     return { recordCount: people.length, files: buildEntityFiles(context, people) };
   },
 };
-
-function formatPatronymic(father: AcaiEntity | undefined, isFemale: boolean): string {
-  if (!father || UNNAMED_ID_PATTERN.test(father.id)) return '';
-  return `${isFemale ? 'ابنة' : 'ابن'} ${father.name}`;
-}

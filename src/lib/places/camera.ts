@@ -14,7 +14,7 @@ export type MapViewport = ViewSize & { baseMaps: BaseMap[] };
 /** Zooming in stops when one pixel of the base map is this many dp wide. */
 const MAX_PIXEL_SIZE = 5;
 
-const INITIAL_NEIGHBOR_COUNT = 6;
+const INITIAL_NEIGHBOR_COUNT = 8;
 const WELL_KNOWN_MIN_VERSE_COUNT = 6;
 const MIN_INITIAL_RADIUS_DEGREES = 0.7;
 
