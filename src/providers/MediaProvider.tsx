@@ -2,6 +2,7 @@ import { onlineManager, type QueryClient, useQueryClient } from '@tanstack/react
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { audioStrings } from '@/constants/strings/audio';
+import { useHasFirstScreenLoaded } from '@/hooks/reminders/useHasFirstScreenLoaded';
 import { PACK_QUERY_KEY } from '@/hooks/usePackQuery';
 import { readContentVersions } from '@/repository/firestore/contentVersions';
 import type { Services } from '@/services';
@@ -13,9 +14,6 @@ import { useServices } from './ServicesProvider';
 import { type ContentSync, createContentSync } from './sync/contentSync';
 
 type Media = { playback: PlaybackController; downloadQueue: DownloadQueue; contentSync: ContentSync };
-
-/** Keeps file and network work, and the loading of the Firebase SDK, out of the launch. */
-const LAUNCH_DELAY_MS = 3000;
 
 const MediaContext = createContext<Media | null>(null);
 
@@ -39,25 +37,22 @@ function createMedia(services: Services, queryClient: QueryClient): Media {
   };
 }
 
-/** Runs pending transfers after launch, on reconnection and on return to the app. Returns the stop function. */
-function scheduleTransfers({ downloadQueue, contentSync }: Media): () => void {
+/** Runs pending transfers now, on reconnection and on return to the app. Returns the stop function. */
+function startTransfers({ downloadQueue, contentSync }: Media): () => void {
   function runPendingTransfers(): void {
     if (!onlineManager.isOnline()) return;
     void downloadQueue.resumeDownloads();
     void contentSync.syncIfDue();
   }
 
-  const launchTimer = setTimeout(() => {
-    void downloadQueue.reconcileFiles();
-    runPendingTransfers();
-  }, LAUNCH_DELAY_MS);
+  void downloadQueue.reconcileFiles();
+  runPendingTransfers();
   const unsubscribeFromConnectivity = onlineManager.subscribe(runPendingTransfers);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') runPendingTransfers();
   });
 
   return () => {
-    clearTimeout(launchTimer);
     unsubscribeFromConnectivity();
     appStateSubscription.remove();
   };
@@ -67,8 +62,11 @@ export function MediaProvider({ children }: { children: ReactNode }): ReactEleme
   const services = useServices();
   const queryClient = useQueryClient();
   const [media] = useState(() => createMedia(services, queryClient));
+  const hasFirstScreenLoaded = useHasFirstScreenLoaded();
 
-  useEffect(() => scheduleTransfers(media), [media]);
+  useEffect(() => {
+    if (hasFirstScreenLoaded) return startTransfers(media);
+  }, [media, hasFirstScreenLoaded]);
   useEffect(() => () => media.playback.stopPlayback(), [media]);
 
   return <MediaContext value={media}>{children}</MediaContext>;

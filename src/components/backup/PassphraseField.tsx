@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactElement } from 'react';
 import Eye from 'lucide-react-native/icons/eye';
+import type { ComponentProps, ReactElement } from 'react';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { backupStrings } from '@/constants/strings/backup';
@@ -20,7 +20,7 @@ export function PassphraseField({ isVisible, ...props }: PassphraseFieldProps): 
 
 type VisibilityToggleProps = { isVisible: boolean; onChange(isVisible: boolean): void };
 
-/** iOS offers only Latin keyboards in a hidden field, so an Arabic passphrase needs this control. */
+/** iOS can limit a hidden field to Latin keyboards, so an Arabic passphrase needs this control. */
 export function PassphraseVisibilityToggle({ isVisible, onChange }: VisibilityToggleProps): ReactElement {
   return (
     <ChipRow marginTop={-12}>

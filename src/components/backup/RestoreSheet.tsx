@@ -1,11 +1,9 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Sheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { backupStrings } from '@/constants/strings/backup';
-import { commonStrings } from '@/constants/strings/common';
 import { formatNumber } from '@/lib/text/digits';
 import type { Snapshot } from '@/store/backup/snapshot';
 import { countSnapshotItems, type SnapshotCounts } from '@/store/backup/snapshotCounts';
@@ -14,10 +12,15 @@ type RestoreSheetProps = { snapshot: Snapshot; isBusy: boolean; onConfirm(): voi
 
 const strings = backupStrings.restore;
 
-export function RestoreSheet({ snapshot, isBusy, onConfirm, onClose }: RestoreSheetProps): ReactElement {
+export function RestoreSheet({ snapshot, ...sheetProps }: RestoreSheetProps): ReactElement {
   const counts = countSnapshotItems(snapshot);
   return (
-    <Sheet title={strings.confirmTitle} onClose={onClose}>
+    <ConfirmSheet
+      {...sheetProps}
+      title={strings.confirmTitle}
+      message={strings.confirmMessage}
+      confirmLabel={strings.confirm}
+    >
       <Card gap={4} backgroundColor="journal">
         <AppText variant="strong">{strings.formatCreatedAt(snapshot.createdAt)}</AppText>
         {(Object.keys(counts) as (keyof SnapshotCounts)[]).map((kind) => (
@@ -29,9 +32,6 @@ export function RestoreSheet({ snapshot, isBusy, onConfirm, onClose }: RestoreSh
           </XStack>
         ))}
       </Card>
-      <AppText color="secondaryText">{strings.confirmMessage}</AppText>
-      <Button label={strings.confirm} variant="danger" isBusy={isBusy} onPress={onConfirm} />
-      <Button label={commonStrings.cancel} variant="plain" disabled={isBusy} onPress={onClose} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }

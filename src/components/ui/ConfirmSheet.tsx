@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { commonStrings } from '@/constants/strings/common';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -11,6 +11,8 @@ type ConfirmSheetProps = {
   isBusy?: boolean;
   onConfirm(): void;
   onClose(): void;
+  /** Details above the message. */
+  children?: ReactNode;
 };
 
 /** Asks before an action that cannot be undone. */
@@ -21,9 +23,11 @@ export function ConfirmSheet({
   isBusy,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <AppText color="secondaryText">{message}</AppText>
       <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={onConfirm} />
       <Button label={commonStrings.cancel} variant="plain" onPress={onClose} />

@@ -88,7 +88,7 @@ it('leaves a download that lacked storage for the user to retry', async () => {
   expect(getOutcomes()).toEqual({ '43.2': 'storage', '43.10': 'storage' });
 });
 
-it('resumes the queue in reading order after a restart', async () => {
+it('resumes the queue in chapter order after a restart', async () => {
   for (const chapterId of ['43.10', '43.2']) {
     audioDownloadsStore.setEntry(chapterId, { state: 'downloading', recording: catalog.chapters[chapterId] });
   }

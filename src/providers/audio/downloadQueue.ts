@@ -1,6 +1,5 @@
 import { AUDIO_DIRECTORY, type ChapterRecording } from '@/lib/audio/catalogs';
 import { type AudioChapter, type AudioDownload, isDownloadable } from '@/lib/audio/downloads';
-import { getChapterIndex } from '@/lib/bible/books';
 import { parsePassageIdOrThrow } from '@/lib/bible/passage';
 import { getTransferFailure } from '@/lib/media/transferError';
 import type { MediaServices } from '@/services/media';
@@ -20,7 +19,8 @@ export type DownloadQueue = {
 };
 
 function compareChapterIds(firstId: string, secondId: string): number {
-  return getChapterIndex(parsePassageIdOrThrow(firstId)) - getChapterIndex(parsePassageIdOrThrow(secondId));
+  const [first, second] = [firstId, secondId].map(parsePassageIdOrThrow);
+  return first.book - second.book || first.chapter - second.chapter;
 }
 
 function listFilePaths({ key }: ChapterRecording): string[] {

@@ -127,6 +127,15 @@ it('retries a failed stream at the position that it reached', async () => {
   expect(player.source.startSec).toBe(42);
 });
 
+it('leaves the failed state when playback resumes from the lock screen', async () => {
+  await playChapter(43, 4);
+  player.listener.onError(new Error('connection reset'));
+
+  player.listener.onStatusChange('playing');
+
+  expect(usePlaybackStore.getState().status).toBe('playing');
+});
+
 describe('sleep timer', () => {
   it.each([
     ['keeps playing before it ends', 14, 'playing'],

@@ -44,7 +44,7 @@ export function createPlaybackController(dependencies: Dependencies): PlaybackCo
 
   const player = createAudioPlayer({
     onStatusChange(status) {
-      if (getState().status !== 'failed') setState({ status });
+      if (status === 'playing' || getState().status !== 'failed') setState({ status });
       if (status === 'paused') saveListeningPosition(0);
     },
     onPositionChange(positionSec) {

@@ -12,7 +12,8 @@ import { type FileStorage, removeFilesExcept } from './fileStorage';
 
 /** Pack updates. A file that equals its bundled copy is read from the app and never downloaded. */
 export type DownloadedPacks = PackSource & {
-  listMissingFiles(packName: PackName, entry: PackEntry): Promise<PackEntry['files']>;
+  /** Lists the files of `entry` that differ from their bundled copies. */
+  listChangedFiles(packName: PackName, entry: PackEntry): Promise<PackEntry['files']>;
   /** Switches the pack to `entry` with a single write. */
   activatePack(packName: PackName, entry: PackEntry): Promise<void>;
   removeUnusedFiles(): Promise<void>;
@@ -22,6 +23,16 @@ type Dependencies = { keyValueStorage: KeyValueStorage; fileStorage: FileStorage
 
 function getRowKey(packName: PackName): string {
   return `downloadedPacks/${packName}`;
+}
+
+/** An unreadable row counts as absent, so the next sync downloads the pack again. */
+function parseRow(packName: PackName, rowText: string): PackEntry | undefined {
+  try {
+    return packEntrySchema.parse(JSON.parse(rowText));
+  } catch (error) {
+    console.warn(`downloaded pack "${packName}" cannot be read`, error);
+    return undefined;
+  }
 }
 
 export function createDownloadedPacks({
@@ -38,34 +49,30 @@ export function createDownloadedPacks({
     return entry.files.filter(({ path, sha256 }) => bundledHashes.get(path) !== sha256);
   }
 
-  async function listMissingFiles(packName: PackName, entry: PackEntry): Promise<PackEntry['files']> {
-    const storedKeys = new Set(await fileStorage.listPaths(PACK_FILES_DIRECTORY));
-    return (await listChangedFiles(packName, entry)).filter((file) => !storedKeys.has(getPackFileKey(file)));
-  }
-
-  /** An app update can supersede the entry, and a system restore can bring the row without its files. */
-  async function parseUsableEntry(packName: PackName, rowText: string): Promise<PackEntry | undefined> {
-    try {
-      const entry = packEntrySchema.parse(JSON.parse(rowText));
-      const bundledVersion = (await bundledSource.readManifest()).packs[packName]?.version ?? 0;
-      if (entry.version <= bundledVersion) return undefined;
-      return (await listMissingFiles(packName, entry)).length === 0 ? entry : undefined;
-    } catch (error) {
-      console.warn(`downloaded pack "${packName}" cannot be read`, error);
-      return undefined;
-    }
-  }
-
-  async function readManifest(): Promise<PackManifest> {
+  /** Leaves out the entries that an app update has superseded. */
+  async function readActiveEntries(): Promise<[PackName, PackEntry][]> {
     const rows = new Map(await keyValueStorage.multiGet(PACK_NAMES.map(getRowKey)));
+    const bundledPacks = (await bundledSource.readManifest()).packs;
+    return PACK_NAMES.flatMap((packName) => {
+      const rowText = rows.get(getRowKey(packName));
+      const entry = rowText && parseRow(packName, rowText);
+      return entry && entry.version > (bundledPacks[packName]?.version ?? 0) ? [[packName, entry]] : [];
+    });
+  }
+
+  /** Leaves out a pack that lacks a file, as after a system restore or a change of its bundled files. */
+  async function readManifest(): Promise<PackManifest> {
+    const activeEntries = await readActiveEntries();
+    const storedKeys = new Set(
+      activeEntries.length > 0 ? await fileStorage.listPaths(PACK_FILES_DIRECTORY) : [],
+    );
     const manifest: PackManifest = { packs: {} };
     const downloadedFiles: PackEntry['files'] = [];
-    for (const packName of PACK_NAMES) {
-      const rowText = rows.get(getRowKey(packName));
-      const entry = rowText && (await parseUsableEntry(packName, rowText));
-      if (!entry) continue;
+    for (const [packName, entry] of activeEntries) {
+      const changedFiles = await listChangedFiles(packName, entry);
+      if (!changedFiles.every((file) => storedKeys.has(getPackFileKey(file)))) continue;
       manifest.packs[packName] = entry;
-      downloadedFiles.push(...(await listChangedFiles(packName, entry)));
+      downloadedFiles.push(...changedFiles);
     }
     keysByPath = new Map(downloadedFiles.map((file) => [file.path, getPackFileKey(file)]));
     return manifest;
@@ -73,7 +80,7 @@ export function createDownloadedPacks({
 
   return {
     readManifest,
-    listMissingFiles,
+    listChangedFiles,
     readText(path) {
       const key = keysByPath.get(path);
       return key ? fileStorage.readText(key) : bundledSource.readText(path);

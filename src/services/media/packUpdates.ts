@@ -45,10 +45,10 @@ async function installPack(
   await mediaStore.download(entryKey, entryKey, () => onProgress(0), entryFile);
   const entry = packEntrySchema.parse(JSON.parse(await fileStorage.readText(entryKey)));
 
-  const missingFiles = await downloadedPacks.listMissingFiles(packName, entry);
-  const totalBytes = missingFiles.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const changedFiles = await downloadedPacks.listChangedFiles(packName, entry);
+  const totalBytes = changedFiles.reduce((sum, file) => sum + file.sizeBytes, 0);
   let completedBytes = 0;
-  for (const file of missingFiles) {
+  for (const file of changedFiles) {
     const key = getPackFileKey(file);
     await mediaStore.download(key, key, (bytes) => onProgress((completedBytes + bytes) / totalBytes), file);
     completedBytes += file.sizeBytes;

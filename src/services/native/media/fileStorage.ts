@@ -14,7 +14,9 @@ export const fileStorage: FileStorage = {
   getUri: async (path) => getFile(path).uri,
   async listPaths(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
-    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+    // `list()` would create a native object for each file.
+    const fileNames = directory.info().files ?? [];
+    return fileNames.map((fileName) => `${directoryPath}/${fileName}`);
   },
   readBytes: (path) => getFile(path).bytes(),
   readText: (path) => getFile(path).text(),
