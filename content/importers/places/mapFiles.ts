@@ -13,8 +13,8 @@ import { paintMap } from './mapPainting';
 const BASE_MAPS = [
   createBaseMap('holy_land', { west: 33.2, south: 29.2, east: 37.4, north: 34.8 }, 480),
   createBaseMap('egypt_and_syria', { west: 27.5, south: 23, east: 40.5, north: 38.5 }, 150),
-  createBaseMap('greece_and_asia_minor', { west: 14, south: 29.5, east: 40, north: 45.5 }, 96),
-  createBaseMap('near_east', { west: 24, south: 20, east: 58, north: 45 }, 70),
+  createBaseMap('greece_and_asia_minor', { west: 9, south: 25, east: 42, north: 50 }, 76),
+  createBaseMap('near_east', { west: 24, south: 16, east: 58, north: 48 }, 64),
   createBaseMap('world', { west: -16, south: -2, east: 86, north: 56 }, 28),
 ];
 

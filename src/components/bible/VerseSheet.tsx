@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
+import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Copy from 'lucide-react-native/icons/copy';
 import Image from 'lucide-react-native/icons/image';
@@ -6,10 +8,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { ActionButton, ActionRow } from '@/components/ui/ActionButton';
+import { Chip } from '@/components/ui/Chip';
 import { ReadingText } from '@/components/ui/ReadingText';
 import { Sheet } from '@/components/ui/Sheet';
 import { bibleStrings } from '@/constants/strings/bible';
 import { commonStrings } from '@/constants/strings/common';
+import { reminderStrings } from '@/constants/strings/reminders';
 import { usePassageText } from '@/hooks/bible/usePassageText';
 import { useVerseAnnotations } from '@/hooks/bible/useVerseAnnotations';
 import { useSharing } from '@/hooks/useSharing';
@@ -22,6 +26,8 @@ import { type StudyRouteName, VerseStudyLinks } from './VerseStudyLinks';
 
 type VerseSheetProps = { passage: Passage; onChange(passage: Passage): void; onClose(): void };
 
+const STEPPER_MIN_WIDTH = 160;
+
 const strings = bibleStrings.verseSheet;
 
 export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): ReactElement {
@@ -31,7 +37,7 @@ export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): Rea
   const { data: text = '' } = usePassageText(passage);
 
   function openScreen(
-    name: 'Note' | 'VerseImage' | StudyRouteName,
+    name: 'Note' | 'VerseImage' | 'NewReminder' | StudyRouteName,
     passageId: string = formatPassageId(passage),
   ): void {
     onClose();
@@ -48,7 +54,12 @@ export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): Rea
       <ReadingText scale={0.8} color="secondaryText" numberOfLines={1}>
         {text || ' '}
       </ReadingText>
-      <VerseRangeStepper passage={passage} onChange={onChange} />
+      <XStack flexWrap="wrap" columnGap={8} alignItems="center">
+        <YStack flexGrow={1} minWidth={STEPPER_MIN_WIDTH}>
+          <VerseRangeStepper passage={passage} onChange={onChange} />
+        </YStack>
+        <Chip icon={Bell} label={reminderStrings.add} onPress={() => openScreen('NewReminder')} />
+      </XStack>
       <HighlightPicker value={annotations.highlightColor} onChange={annotations.setHighlight} />
       <ActionRow>
         <ActionButton

@@ -1,11 +1,9 @@
-import { useThemeName } from '@tamagui/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { usePackQuery } from '@/hooks/usePackQuery';
+import { useMapImage } from '@/hooks/places/useMapImage';
 import type { BaseMap } from '@/lib/places/baseMaps';
 import type { MapCamera } from '@/lib/places/camera';
-import { readMapImage } from '@/repository/places';
 import { MapAnchor } from './MapAnchor';
 
 type BaseMapImageProps = { baseMap: BaseMap; camera: SharedValue<MapCamera> };
@@ -16,11 +14,7 @@ const LAYOUT_WIDTH = 1024;
 const FADE_DURATION_MS = 150;
 
 export function BaseMapImage({ baseMap, camera }: BaseMapImageProps): ReactElement {
-  const theme = useThemeName() === 'light' ? 'light' : 'dark';
-  const { data: uri } = usePackQuery(['mapImage', baseMap.id, theme], (packReader) =>
-    readMapImage(packReader, baseMap.id, theme),
-  );
-
+  const uri = useMapImage(baseMap.id);
   const { minX, minY, maxX, maxY } = baseMap.bounds;
   const layoutScale = LAYOUT_WIDTH / (maxX - minX);
   const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: camera.get().scale / layoutScale }] }));

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { getViewOffset, type MapCamera } from '@/lib/places/camera';
 import type { MapPoint } from '@/lib/places/place';
 
 type MapAnchorProps = MapPoint & { camera: SharedValue<MapCamera>; children: ReactNode };
+
+const styles = StyleSheet.create({ anchor: { position: 'absolute', pointerEvents: 'box-none' } });
 
 /**
  * Keeps the centre of its children on a map point. Its parent centres it, and it moves by a transform:
@@ -15,7 +18,7 @@ export function MapAnchor({ x, y, camera, children }: MapAnchorProps): ReactElem
     return { transform: [{ translateX: offset.x }, { translateY: offset.y }] };
   });
   return (
-    <Animated.View testID="map-anchor" style={[{ position: 'absolute' }, positionStyle]}>
+    <Animated.View testID="map-anchor" style={[styles.anchor, positionStyle]}>
       {children}
     </Animated.View>
   );

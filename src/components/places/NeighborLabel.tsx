@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { ColorToken } from '@/constants/palettes';
 import { useOpenEntity } from '@/hooks/entities/useOpenEntity';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -13,7 +12,10 @@ import type { PlaceKind } from '@/lib/places/place';
 
 const TEXT_COLORS: Partial<Record<PlaceKind, ColorToken>> = { region: 'journalRule', water: 'secondaryText' };
 
-/** Its centre is the place. The text keeps its size, because `layOutLabels` has reserved that much room. */
+/**
+ * The margin opposite the text keeps the dot at the centre, without covering a neighbour's label.
+ * The text ignores the system size, because `layOutLabels` has reserved only this much room.
+ */
 export function NeighborLabel({ place, width, textOffsetY }: MapLabel): ReactElement {
   const openPlace = useOpenEntity('places');
   const colors = useThemeColors();
@@ -21,7 +23,12 @@ export function NeighborLabel({ place, width, textOffsetY }: MapLabel): ReactEle
     <Touchable
       label={place.name}
       onPress={() => openPlace(place.id)}
-      style={{ width, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' }}
+      hitSlop={DOT_SIZE}
+      style={[
+        { alignItems: 'center' },
+        textOffsetY > 0 && { marginTop: LABEL_HEIGHT },
+        textOffsetY < 0 && { marginBottom: LABEL_HEIGHT, flexDirection: 'column-reverse' },
+      ]}
     >
       {textOffsetY !== 0 && <PlaceDot kind={place.kind} />}
       <AppText
@@ -31,14 +38,12 @@ export function NeighborLabel({ place, width, textOffsetY }: MapLabel): ReactEle
         isCentered
         maxFontSizeMultiplier={1}
         style={{
-          position: 'absolute',
           width,
           fontSize: LABEL_FONT_SIZE,
           lineHeight: LABEL_HEIGHT,
           textShadowColor: colors.sandFill,
           textShadowOffset: { width: 0, height: 0 },
           textShadowRadius: 3,
-          transform: [{ translateY: textOffsetY }],
         }}
       >
         {place.name}

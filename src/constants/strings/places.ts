@@ -20,6 +20,7 @@ export const placeStrings = {
   recenter: 'العودة إلى المكان',
   expandMap: 'توسيع الخريطة',
   collapseMap: 'إظهار الوصف والآيات',
+  imageFailed: 'تعذّر عرض صورة الخريطة',
   accuracyNote: 'المواقع والتضاريس تقريبية، وبعض المواقع محل خلاف بين الدارسين.',
   formatMapLabel: (placeName: string): string => `خريطة ${placeName} وما حولها`,
 };

@@ -39,7 +39,11 @@ it('positions an eastern town by a transform to the right, and by no inset that 
     { translateX: expect.closeTo(70) },
     { translateY: 0 },
   ]);
-  expect(Object.keys(StyleSheet.flatten(eastAnchor.props.style))).toEqual(['position', 'transform']);
+  expect(Object.keys(StyleSheet.flatten(eastAnchor.props.style))).toEqual([
+    'position',
+    'pointerEvents',
+    'transform',
+  ]);
 });
 
 it('labels a distant town after a pinch zooms out', async () => {
