@@ -62,8 +62,17 @@ test('another fraction replaces the text in the page', async ({ page }) => {
   await getButton(page, 'تغيير: قسمة القداس الباسيلي').click();
   await page.getByRole('radio', { name: 'القسمة الوجيزة' }).click();
 
-  await expect(page.getByText(/^يا الله الذى أنعم علينا/)).toBeInViewport();
+  await expect(page.getByTestId('document').getByText(/^يا الله الذى أنعم علينا/)).toBeInViewport();
   await expectSectionAtTop(page, 'صلاة القسمة');
+});
+
+test('the table of contents opens at the current section', async ({ page }) => {
+  await openApp(page, '/agpeya/prime');
+  await jumpToSection(page, 'تسبحة الملائكة');
+
+  await getButton(page, 'الفهرس').click();
+
+  await expect(page.getByRole('radio', { name: 'تسبحة الملائكة', checked: true })).toBeInViewport();
 });
 
 test('the Holy Week book opens at the eve that is prayed this evening', async ({ page }) => {

@@ -8,6 +8,7 @@ export function getSectionHeading(page, name) {
 export async function jumpToSection(page, name) {
   await getButton(page, 'الفهرس').click();
   await page.getByRole('radio', { name, exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expectSectionAtTop(page, name);
 }
 

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { PassagePreviewHost } from '@/components/bible/PassagePreviewHost';
 import { ToastHost } from '@/components/layout/ToastHost';
+import { ChurchOverlayTheme } from '@/components/reader/ChurchOverlayTheme';
 import { MediaProvider } from '@/providers/MediaProvider';
 import { NetworkProvider } from '@/providers/NetworkProvider';
 import { RemindersProvider } from '@/providers/RemindersProvider';
@@ -20,7 +21,9 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
         <RemindersProvider>
           <BottomSheetModalProvider>
             {hasCompletedOnboarding ? children : <OnboardingScreen />}
-            <PassagePreviewHost />
+            <ChurchOverlayTheme>
+              <PassagePreviewHost />
+            </ChurchOverlayTheme>
           </BottomSheetModalProvider>
           <ToastHost />
         </RemindersProvider>

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { AppText } from '@/components/ui/AppText';
+import { Grid, GridCell } from '@/components/ui/GridCell';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/layout';
+import { holyWeekStrings } from '@/constants/strings/liturgy';
 import { getChurchDay } from '@/lib/calendar/churchDay';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import type { HolyWeekIndex } from '@/lib/liturgy/holyWeek';
@@ -31,16 +34,26 @@ export function HolyWeekDays({ index: { days, litany }, initialDate }: HolyWeekD
 
   return (
     <>
-      <ChipRow>
+      <Grid role="radiogroup" aria-label={holyWeekStrings.days}>
         {days.map((day) => (
-          <Chip
+          <GridCell
             key={day.id}
             label={day.title}
+            columnCount={4}
             isSelected={day === selectedDay}
             onPress={() => setEasterOffset(day.easterOffset)}
-          />
+          >
+            <AppText
+              variant="small"
+              isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={{ padding: 4 }}
+            >
+              {day.title}
+            </AppText>
+          </GridCell>
         ))}
-      </ChipRow>
+      </Grid>
       {selectedDay.periods.map(({ title, services }) => (
         <ListGroup key={title} title={title}>
           {services.map(renderService)}

@@ -30,7 +30,7 @@ export function BlockView({ block, showsTransliteration, onChoicePress }: BlockV
         <AppText
           role="heading"
           variant={block.isSubheading ? 'strong' : 'heading'}
-          color="primary"
+          color={block.isSubheading ? 'secondaryText' : 'primary'}
           style={{ paddingTop: 18, paddingBottom: 6 }}
         >
           {block.text}

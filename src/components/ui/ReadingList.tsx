@@ -1,6 +1,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import type { NativeScrollEvent } from 'react-native';
+import { useInitialItemAlignment } from '@/hooks/reader/useInitialItemAlignment';
 import { VirtualList } from './VirtualList';
 
 type ReadingListProps<T> = FlashListProps<T> & {
@@ -20,6 +21,7 @@ export function ReadingList<T>({
   ...listProps
 }: ReadingListProps<T>): ReactElement {
   const listRef = useRef<FlashListRef<T>>(null);
+  const alignment = useInitialItemAlignment(listRef, initialIndex);
   const lastReport = useRef({ topIndex: initialIndex, hasReachedEnd: false });
 
   function reportPosition({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
@@ -42,7 +44,12 @@ export function ReadingList<T>({
       {...listProps}
       ref={listRef}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      onScroll={({ nativeEvent }) => reportPosition(nativeEvent)}
+      onCommitLayoutEffect={alignment.handleLayoutCommit}
+      onScrollBeginDrag={alignment.handleDragStart}
+      onScroll={({ nativeEvent }) => {
+        alignment.handleScroll(nativeEvent.contentOffset.y);
+        reportPosition(nativeEvent);
+      }}
     />
   );
 }

@@ -4,11 +4,12 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { Theme, useThemeName } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
-import { type Key, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type Key, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '@/constants/layout';
@@ -24,6 +25,8 @@ type SheetProps = {
   isFullHeight?: boolean;
   /** A change scrolls the sheet back to its top. */
   scrollKey?: Key | null;
+  /** The content scrolls to this offset once the sheet is open. */
+  initialScrollOffset?: number;
   children: ReactNode;
 };
 
@@ -31,8 +34,17 @@ type SheetProps = {
  * A bottom sheet that is open while it is mounted. It scrolls, and Android's Back closes it.
  * Its children render in a portal, so `useRoute` and `useFocusEffect` are not available to them.
  */
-export function Sheet({ title, onClose, isFullHeight, scrollKey, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight,
+  scrollKey,
+  initialScrollOffset,
+  children,
+}: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [hasOpened, setHasOpened] = useState(false);
   const themeName = useThemeName();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
@@ -53,10 +65,16 @@ export function Sheet({ title, onClose, isFullHeight, scrollKey, children }: She
     if (modalRef.current) onClose();
   }
 
+  // The library locks scrolling until the sheet has reached its snap point.
+  useEffect(() => {
+    if (hasOpened && initialScrollOffset) scrollRef.current?.scrollTo({ y: initialScrollOffset });
+  }, [hasOpened, initialScrollOffset]);
+
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
+      onChange={() => setHasOpened(true)}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? [maxHeight] : undefined}
@@ -69,7 +87,7 @@ export function Sheet({ title, onClose, isFullHeight, scrollKey, children }: She
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: colors.card }}
     >
-      <BottomSheetScrollView key={scrollKey} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView key={scrollKey} ref={scrollRef} keyboardShouldPersistTaps="handled">
         <Theme name={themeName}>
           <YStack
             role="dialog"

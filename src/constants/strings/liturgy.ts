@@ -41,7 +41,7 @@ export const agpeyaStrings = {
   },
 };
 
-export const holyWeekStrings = { title: 'البصخة المقدسة' };
+export const holyWeekStrings = { title: 'البصخة المقدسة', days: 'أيام أسبوع الآلام' };
 
 export const tasbehaStrings = {
   title: 'التسبحة',
