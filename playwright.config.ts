@@ -1,10 +1,8 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { findChromiumPath } from './dev/chromium';
 import { E2E_ADDRESS } from './dev/environment';
 
 const baseURL = `http://${E2E_ADDRESS.host}:${E2E_ADDRESS.ports.app}`;
-const executablePath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -16,7 +14,7 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     baseURL,
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: findChromiumPath() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',

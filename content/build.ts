@@ -1,4 +1,3 @@
-import { parseArgs } from 'node:util';
 import { PACK_NAMES, type PackName } from '@/lib/packs/manifest';
 import { buildPacks } from './packBuilder';
 import { PACKS_DIRECTORY } from './paths';
@@ -11,14 +10,10 @@ function parsePackName(text: string): PackName {
 }
 
 runCommand(async () => {
-  const { values, positionals } = parseArgs({
-    options: { release: { type: 'boolean' } },
-    allowPositionals: true,
-  });
+  const requestedNames = process.argv.slice(2);
   const unavailablePackNames = await buildPacks({
     outputDirectory: PACKS_DIRECTORY,
-    packNames: positionals.length > 0 ? positionals.map(parsePackName) : undefined,
-    isRelease: values.release,
+    packNames: requestedNames.length > 0 ? requestedNames.map(parsePackName) : undefined,
   });
   if (unavailablePackNames.length > 0) throw new Error(`Packs not built: ${unavailablePackNames.join(', ')}`);
 });

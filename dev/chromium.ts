@@ -1,0 +1,5 @@
+import { execSync } from 'node:child_process';
+
+export function findChromiumPath(): string {
+  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+}

@@ -1,0 +1,23 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { buildPacks } from '../content/packBuilder';
+import { PACKS_DIRECTORY } from '../content/paths';
+import { runCommand } from '../content/runCommand';
+
+const SETTING_NAMES = [
+  'EXPO_PUBLIC_FIREBASE_API_KEY',
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  'EXPO_PUBLIC_MEDIA_URL',
+];
+
+runCommand(async () => {
+  const unavailablePackNames = await buildPacks({ outputDirectory: PACKS_DIRECTORY, isRelease: true });
+  if (unavailablePackNames.length > 0) throw new Error(`Packs not built: ${unavailablePackNames.join(', ')}`);
+
+  execFileSync('npx', ['expo', 'prebuild', '--clean', '--no-install'], { stdio: 'inherit' });
+
+  if (existsSync('.env')) process.loadEnvFile();
+  const missingNames = SETTING_NAMES.filter((name) => !(name in process.env));
+  if (missingNames.length > 0)
+    console.warn(`Set ${missingNames.join(', ')} before compiling, or the app has no online features.`);
+});
