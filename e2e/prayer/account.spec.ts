@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText } from '../support/app';
+import { getButton, getVisibleText, openApp } from '../support/app';
 import { database, insertAccount, insertCircle, insertRequest } from './backend';
 import { clickButtons, getField, openAppAs, signInByMail, test } from './pages';
 
@@ -32,6 +32,17 @@ test('a new account sees neither the feed nor the draft of the last one', async 
   await expect(getField(page, 'العنوان')).toHaveValue('');
   await page.goto('/account');
   await expect(getVisibleText(page, 'مريم')).toBeVisible();
+});
+
+test('a comment typed as a guest survives sign-in and a restart', async ({ page }) => {
+  await openApp(page, '/request/seed-exams');
+  await getField(page, 'اكتب كلمة تشجيع').fill('ربنا معك');
+  await getButton(page, 'إرسال').click();
+
+  await signInByMail(page, (await insertAccount('مينا')).email);
+  await page.reload();
+
+  await expect(getField(page, 'اكتب كلمة تشجيع')).toHaveValue('ربنا معك');
 });
 
 test('deleting the account returns to the tabs as a guest', async ({ page }) => {

@@ -13,3 +13,9 @@ test('a saved message opens offline after a restart', async ({ page }) => {
   await expect(getButton(page, 'خمس دقائق هدوء')).toBeVisible();
   await expect(getVisibleText(page, 'أهلًا بك في منجلية')).toHaveCount(0);
 });
+
+test('Home shows the feast news of the coming week', async ({ page }) => {
+  await openApp(page, '/');
+
+  await expect(getVisibleText(page, 'سهرة تسبحة')).toBeVisible();
+});

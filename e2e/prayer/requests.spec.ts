@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getButton, getVisibleText } from '../support/app';
-import { database, insertAccount, insertRequest } from './backend';
-import { clickButtons, getField, openAppAs, test } from './pages';
+import { createUniqueText, database, insertAccount, insertRequest } from './backend';
+import { clickButtons, fillRequest, getField, openAppAs, test } from './pages';
 
 async function openOthersRequest(page) {
   const request = await insertRequest(await insertAccount('مريم'));
@@ -9,6 +9,18 @@ async function openOthersRequest(page) {
   await expect(getVisibleText(page, 'تظهر هنا كلمات التشجيع')).toBeVisible();
   return request;
 }
+
+test('the feed shows a request right after it is posted', async ({ page }) => {
+  const title = createUniqueText('طلب');
+  await openAppAs(page, await insertAccount('مينا'), '/prayer');
+  await expect(getButton(page, /عملية والدتي/)).toBeVisible();
+  await getButton(page, 'اطلب صلاة').click();
+  await fillRequest(page, title);
+
+  await getButton(page, 'نشر الطلب').click();
+
+  await expect(getButton(page, `${title}، مينا`)).toBeInViewport();
+});
 
 test('an anonymous author edits, updates, answers and deletes a request', async ({ page }) => {
   const author = await insertAccount('مينا');

@@ -6,6 +6,7 @@ import { usePushMessages } from '@/hooks/inbox/usePushMessages';
 import { FirebaseContext } from '@/hooks/network/useFirebase';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { FirebaseClients } from '@/services/network/firebase';
+import { moveGuestDrafts } from '@/store/network/drafts';
 import { createCachePersister, openAccountCache } from '@/store/network/queryCache';
 import { sessionStore, useUid } from '@/store/network/session';
 import { useServices } from './ServicesProvider';
@@ -37,6 +38,7 @@ export function NetworkProvider({ children }: { children: ReactNode }): ReactEle
 
       // An open screen may hold text that the previous account typed.
       if (previousUid !== null) navigation.dispatch(StackActions.popTo('Tabs'));
+      if (nextUid !== null) moveGuestDrafts(nextUid);
       sessionStore.setValue({ uid: nextUid });
     });
   }, [firebase, navigation]);

@@ -22,6 +22,10 @@ export function LiveList<T extends { id: string }>({
   emptyState,
 }: LiveListProps<T>): ReactElement {
   const isStale = query.data !== undefined && (query.isOffline || query.error !== null);
+  const items = query.data ?? [];
+
+  // FlashList can stay blank when it is refilled after it emptied on a hidden screen. A header keeps its state.
+  const listKey = header || items.length > 0 ? 'filled' : 'empty';
   return (
     <>
       {isStale && (
@@ -30,7 +34,8 @@ export function LiveList<T extends { id: string }>({
         </ListControls>
       )}
       <VirtualList
-        data={query.data ?? []}
+        key={listKey}
+        data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <YStack paddingVertical={6}>{renderItem(item)}</YStack>}
         maintainVisibleContentPosition={{ disabled: true }}

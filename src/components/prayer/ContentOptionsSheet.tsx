@@ -21,7 +21,8 @@ type ContentOptionsSheetProps = {
   isOwnContent: boolean;
   isCircleOwner: boolean;
   onEdit?(): void;
-  onDeleted?(): void;
+  /** The content was deleted, or its author was blocked. */
+  onContentRemoved?(): void;
   onClose(): void;
 };
 
@@ -32,7 +33,7 @@ export function ContentOptionsSheet({
   isOwnContent,
   isCircleOwner,
   onEdit,
-  onDeleted,
+  onContentRemoved,
   onClose,
 }: ContentOptionsSheetProps): ReactElement {
   const [step, setStep] = useState<'menu' | 'report' | 'block' | 'delete'>('menu');
@@ -46,7 +47,7 @@ export function ContentOptionsSheet({
       <ConfirmActionSheet
         texts={strings.deletion}
         write={({ functions }) => deleteContent(functions, target)}
-        onSuccess={onDeleted}
+        onSuccess={onContentRemoved}
         onClose={onClose}
       />
     );
@@ -56,6 +57,7 @@ export function ContentOptionsSheet({
       <ConfirmActionSheet
         texts={{ ...prayerStrings.block, title: blockTitle }}
         write={(clients) => blockUser(clients, authorUid, authorDisplayName)}
+        onSuccess={onContentRemoved}
         onClose={onClose}
       />
     );

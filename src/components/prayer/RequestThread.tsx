@@ -66,7 +66,7 @@ export function RequestThread({ request }: { request: PrayerRequest }): ReactEle
           isOwnContent={isAuthor}
           isCircleOwner={isCircleOwner}
           onEdit={isVisible ? openEditor : undefined}
-          onDeleted={closeScreen}
+          onContentRemoved={closeScreen}
           onClose={() => setHasRequestOptions(false)}
         />
       )}

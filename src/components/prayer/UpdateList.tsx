@@ -1,4 +1,4 @@
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ElapsedTime } from '@/components/network/ElapsedTime';
 import { AppText } from '@/components/ui/AppText';
@@ -14,10 +14,13 @@ export function UpdateList({ requestId }: { requestId: string }): ReactElement |
     <YStack gap={8}>
       <SectionTitle>{prayerStrings.updates.title}</SectionTitle>
       {updates.map(({ id, body, createdAt }) => (
-        <YStack key={id} paddingStart={12} borderStartWidth={3} borderColor="primary">
-          <AppText selectable>{body}</AppText>
-          <ElapsedTime since={createdAt} />
-        </YStack>
+        <XStack key={id} gap={10}>
+          <YStack width={3} borderRadius="pill" backgroundColor="primary" />
+          <YStack flex={1}>
+            <AppText selectable>{body}</AppText>
+            <ElapsedTime since={createdAt} />
+          </YStack>
+        </XStack>
       ))}
     </YStack>
   );

@@ -22,6 +22,7 @@ export function useSignIn(): SignInState {
       if (!firebase || !onlineManager.isOnline()) throw new OfflineError();
       await signIn(firebase, hostedLogin, signal);
     },
+    onError: (cause) => console.warn('sign-in failed', cause),
   });
 
   useEffect(() => () => controllerRef.current?.abort(), []);

@@ -15,10 +15,17 @@ import { clearCircleCache } from '@/store/network/queryCache';
 import { useUid } from '@/store/network/session';
 
 export function useCircle(circleId: string | null): LiveQuery<Circle | null> {
+  const queryClient = useQueryClient();
+  const uid = useUid();
   return useLiveQuery(
     ['circle', circleId],
     (firestore) => (circleId === null ? null : watchCircle(firestore, circleId)),
-    { isPersisted: true },
+    {
+      isPersisted: true,
+      onData(circle, cachedCircle) {
+        if (!circle && cachedCircle) clearCircleCache(queryClient, uid, cachedCircle.id);
+      },
+    },
   );
 }
 

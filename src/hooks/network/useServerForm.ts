@@ -5,7 +5,7 @@ import { type Control, type DefaultValues, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import type { Failure } from '@/lib/network/failures';
-import { type Draft, draftsStore } from '@/store/network/drafts';
+import { type Draft, draftsStore, getDraftKey } from '@/store/network/drafts';
 import { useUid } from '@/store/network/session';
 import { type MemberClients, useServerAction } from './useServerAction';
 
@@ -23,7 +23,7 @@ export type ServerForm<Values extends Draft['values']> = FormStatus & { control:
 type ServerFormOptions<Values, Output> = {
   schema: z.ZodType<Values, Values>;
   initialValues: NoInfer<Values>;
-  /** Stores unsent values under this name, for the signed-in account alone. */
+  /** Stores unsent values under this name, for the current account alone. */
   draftName?: string;
   /** `idempotencyKey` stays the same until a write succeeds, across restarts too. */
   write(clients: MemberClients, values: Values, idempotencyKey: string): Promise<Output>;
@@ -39,7 +39,7 @@ export function useServerForm<Values extends Draft['values'], Output>({
   onSuccess,
 }: ServerFormOptions<Values, Output>): ServerForm<Values> {
   const uid = useUid();
-  const draftKey = uid && draftName ? `${uid}/${draftName}` : null;
+  const draftKey = draftName ? getDraftKey(uid, draftName) : null;
   const [restoredDraft, setRestoredDraft] = useState(() =>
     draftKey ? draftsStore.getEntry(draftKey) : undefined,
   );
@@ -82,9 +82,6 @@ export function useServerForm<Values extends Draft['values'], Output>({
   );
 
   function submitForm(): void {
-    // Values typed as a guest, and a renewed key, have not been stored yet.
-    if (draftKey && !shallow(getValues(), initialValues))
-      draftsStore.setEntry(draftKey, { idempotencyKey, values: getValues() });
     setFailure(null);
     void handleSubmit(runAction)();
   }

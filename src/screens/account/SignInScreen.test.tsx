@@ -34,6 +34,7 @@ it('stays a guest when the token arrives after Cancel', async () => {
 });
 
 it('explains a refused authorization code', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const exchange = await startSlowSignIn();
 
   exchange.reject({ details: { reason: 'invalidAuthorizationCode' } });

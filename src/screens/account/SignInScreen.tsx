@@ -17,7 +17,7 @@ import { useUid } from '@/store/network/session';
 
 const strings = accountStrings.signIn;
 
-/** Opens over the screen that needs an account, which stays mounted with whatever was typed in it. */
+/** Opens over the screen that needs an account, and returns to it. */
 export function SignInScreen(): ReactElement {
   // Held here, because `EmailStep` unmounts as soon as there is a uid and that would cancel the sign-in.
   const signInState = useSignIn();
