@@ -18,8 +18,17 @@ async function sumLargestFiles(prefix, fileCount) {
 it.each([
   ['cross-references', { 'crossReferences/book': 1, 'bible/book': VISIBLE_PASSAGE_COUNT }],
   ['a topic', { 'topics/topic': 1 }],
-  ['a person', { 'people/index': 1, 'people/details': 1 }],
-  ['a place', { 'places/index': 1, 'places/details': 1, 'places/maps': 1, 'places/map_': 2 }],
+  ["a person's verses", { 'people/index': 1, 'people/details': 1, 'bible/book': VISIBLE_PASSAGE_COUNT }],
+  [
+    "a place's map and verses",
+    {
+      'places/index': 1,
+      'places/details': 1,
+      'places/maps': 1,
+      'places/map_': 2,
+      'bible/book': VISIBLE_PASSAGE_COUNT / 2,
+    },
+  ],
   [
     "a passage's people and places",
     { 'people/index': 1, 'people/mentions': 1, 'places/index': 1, 'places/mentions': 1, 'bible/book': 1 },

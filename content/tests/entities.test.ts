@@ -1,4 +1,5 @@
 import { parsePassageId } from '@/lib/bible/passage';
+import { removeDiacritics } from '@/lib/search/normalization';
 import { getBlockText } from '@/lib/text/blocks';
 import { readEntity, readEntityIndex, readMentionedEntities } from '@/repository/entities';
 import { packReader } from './builtPacks';
@@ -81,4 +82,15 @@ it.each([
 ])('finds the people and places of %s', async (_name, passageId, expectedPersonIds, expectedPlaceIds) => {
   expect(await readMentionedIds('people', passageId)).toEqual(expectedPersonIds);
   expect(await readMentionedIds('places', passageId)).toEqual(expectedPlaceIds);
+});
+
+it.each([
+  ['people', 'John', 'المعمدان'],
+  ['people', 'Esther', 'هدسة'],
+  ['people', 'Marymagdalene', 'المجدلية'],
+  ['places', 'Assyria', 'نينوى'],
+])('in %s gives %s its own article, not that of a similar name', async (packName, entityId, expectedWord) => {
+  const { article } = await readEntity(packReader, packName, entityId);
+
+  expect(removeDiacritics(article.map(getBlockText).join())).toContain(expectedWord);
 });

@@ -18,6 +18,9 @@ const INITIAL_NEIGHBOR_COUNT = 8;
 const WELL_KNOWN_MIN_VERSE_COUNT = 6;
 const MIN_INITIAL_RADIUS_DEGREES = 0.7;
 
+/** Leaves room for the label of the farthest neighbour. */
+const INITIAL_MARGIN_FACTOR = 1.2;
+
 // The gesture handlers call the worklets below on the UI thread. A worklet is not hoisted, so each precedes its callers.
 
 export function getViewOffset(point: MapPoint, camera: MapCamera): ViewOffset {
@@ -78,7 +81,7 @@ export function getInitialCamera(
     .filter((distance) => distance > 0)
     .sort((first, second) => first - second)
     .slice(0, INITIAL_NEIGHBOR_COUNT);
-  const radius = Math.max(MIN_INITIAL_RADIUS_DEGREES, ...neighborDistances);
+  const radius = Math.max(MIN_INITIAL_RADIUS_DEGREES, Math.max(...neighborDistances) * INITIAL_MARGIN_FACTOR);
   return clampCamera(
     { x: place.x, y: place.y, scale: Math.min(viewport.width, viewport.height) / 2 / radius },
     viewport,
