@@ -2,8 +2,8 @@ import { buildSearchCorpus, type SearchCorpus, searchCorpus } from '../search/co
 import { cleanArabicText, normalizeSearchText, removeDiacritics } from '../search/normalization';
 import { findQueryRejection, parseSearchQuery } from '../search/query';
 
-/** The first word of every document, so that a phrase can be anchored to the start of a title. */
-const TITLE_START = '0';
+/** Opens every document and ends no word of a title, so it anchors a phrase to the start of a title. */
+const TITLE_START = 'z';
 
 /** «الله» keeps its article. A word that is written with a hamza, such as «أليشع», has none. */
 const DEFINITE_ARTICLE_PATTERN = /(^|[^\p{L}])ال(?!له(?:$|[^\p{L}]))(?=\p{L})/gu;
@@ -33,7 +33,7 @@ export function searchTitles(corpus: SearchCorpus, query: string): number[] {
 }
 
 function findTitlesByPrefix(corpus: SearchCorpus, prefixes: string[]): number[] {
-  const phrase = prefixes.map((prefix) => ` ${TITLE_START} ${prefix}`);
+  const phrase = prefixes.map((prefix) => `${TITLE_START} ${prefix}`);
   return searchCorpus(corpus, { terms: [phrase], phrase }, { exactPhrase: true });
 }
 
