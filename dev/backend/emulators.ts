@@ -1,57 +1,60 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { openSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import type { DevAddress } from '../address';
 import type { RunningServer } from '../servers/httpServer';
 import { createEmulatorDirectory } from './emulatorDirectory';
 import { DEV_PROJECT_ID } from './project';
 
-const CLI_ARGUMENTS = ['emulators:start', '--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID];
-const READY_LINE = /All emulators ready/;
+const CLI_OPTIONS = ['--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID];
+const READY_LINE = 'ready';
+const POLL_INTERVAL_MS = 200;
 
-/** The CLI logs these for every call and at shutdown. They stay in its firebase-debug.log. */
-const ROUTINE_LINE = /^(i |✔|Serving at port|\s*$)|Callable request verification passed/;
+/** The emulators run until this script's stdin closes, so they stop even if this process is killed. */
+const KEEP_ALIVE_SCRIPT = `node -e "console.log('${READY_LINE}'); process.stdin.resume()"`;
 
 const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
-  NO_COLOR: '1',
-  FORCE_COLOR: undefined,
   // The emulator starts a Node process for each simultaneous call of each function, up to 50 by default.
   FUNCTIONS_EMULATOR_PARALLEL: '2',
   // In seconds. Loading the functions can take longer than the default of 10 on a busy computer.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };
 
+async function waitUntilReady(cli: ChildProcess, logPath: string): Promise<void> {
+  while (cli.exitCode === null && cli.signalCode === null) {
+    if ((await readFile(logPath, 'utf8')).split('\n').includes(READY_LINE)) return;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`The emulators did not start:\n${await readFile(logPath, 'utf8')}`);
+}
+
 export async function startEmulators(address: DevAddress): Promise<RunningServer> {
-  console.log('Starting the Firebase emulators');
-  const cli = spawn('firebase', CLI_ARGUMENTS, {
-    cwd: await createEmulatorDirectory(address),
+  const directory = await createEmulatorDirectory(address);
+  const logPath = path.join(directory, 'emulators.log');
+  console.log(`Starting the Firebase emulators. Their log is ${path.relative('.', logPath)}`);
+
+  // A broken output pipe or a second Ctrl+C would make the CLI exit and leave Firestore running.
+  const logDescriptor = openSync(logPath, 'a');
+  const cli = spawn('firebase', ['emulators:exec', ...CLI_OPTIONS, KEEP_ALIVE_SCRIPT], {
+    cwd: directory,
     env: { ...process.env, ...CLI_ENVIRONMENT },
-    stdio: ['ignore', 'pipe', 'inherit'],
-    // Ctrl+C must reach the CLI only through `stop`. On a second signal it exits and leaves Firestore running.
+    stdio: ['pipe', logDescriptor, logDescriptor],
     detached: true,
   });
   await once(cli, 'spawn').catch((cause: unknown) => {
     throw new Error('The command "firebase" did not start. Install the Firebase CLI and Java.', { cause });
   });
-  const closing = once(cli, 'close');
-
-  const startupLines: string[] = [];
-  let isReady = false;
-  await new Promise<void>((resolve, reject) => {
-    createInterface(cli.stdout).on('line', (line) => {
-      if (!isReady) startupLines.push(line);
-      else if (!ROUTINE_LINE.test(line)) console.log(line);
-      if (READY_LINE.test(line)) resolve();
-    });
-    cli.on('close', () => reject(new Error(`The emulators did not start:\n${startupLines.join('\n')}`)));
-  });
-  isReady = true;
+  const exiting = once(cli, 'exit');
+  await waitUntilReady(cli, logPath);
 
   return {
     async stop() {
-      cli.kill('SIGINT');
-      await closing;
+      cli.stdin?.end();
+      await exiting;
     },
   };
 }
