@@ -19,14 +19,15 @@ import {
 it('copies a new display name to named requests, comments and memberships', async () => {
   const user = await createUser();
   const circle = await insertCircle([user]);
-  const requestId = await insertRequest(user, { comments: [[user, 'تعليق']] });
+  const requestId = await insertRequest(user, { comments: Array(250).fill([user, 'تعليق']) });
   await updateDoc(doc(user.firestore, 'users', user.uid), { displayName: 'بيشوي' });
 
   await waitUntil(async () => {
     expect((await readRequest(requestId)).authorDisplayName).toBe('بيشوي');
-    expect((await readDocument(`prayerRequests/${requestId}/comments/comment-0`)).authorDisplayName).toBe(
-      'بيشوي',
-    );
+    const renamedComments = await findDocuments(`prayerRequests/${requestId}/comments`, {
+      authorDisplayName: 'بيشوي',
+    });
+    expect(renamedComments.length).toBe(250);
     expect((await readDocument(`circles/${circle.id}/members/${user.uid}`)).displayName).toBe('بيشوي');
   });
 });
