@@ -2,12 +2,19 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from '@/App';
+import type { Services } from '@/services';
 import { createNativeServices } from '@/services/native';
 import { registerWidgetTask } from '@/widgets';
 
 void preventAutoHideAsync();
 registerWidgetTask();
 
-const services = createNativeServices();
+let services: Services | undefined;
 
-registerRootComponent(() => createElement(App, { services }));
+/** Android also evaluates this file to update a widget, which needs none of the services. */
+function getServices(): Services {
+  services ??= createNativeServices();
+  return services;
+}
+
+registerRootComponent(() => createElement(App, { services: getServices() }));
