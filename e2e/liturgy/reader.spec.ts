@@ -13,14 +13,14 @@ test('an interrupted hour resumes at its position after a restart', async ({ pag
 
 test('an hour that was prayed to its end starts again at the top', async ({ page }) => {
   await openApp(page, '/agpeya/terce');
-  await jumpToSection(page, 'القطع');
   await expect(async () => {
     await page.getByTestId('document').hover();
     await page.mouse.wheel(0, 5000);
+    await expect(getSectionHeading(page, 'طلبة تصلى آخر كل ساعة')).toBeAttached({ timeout: 200 });
     expect(await page.evaluate(() => localStorage.getItem('g1/readingPositions/value'))).not.toContain(
       'terce',
     );
-  }).toPass();
+  }).toPass({ intervals: [100] });
 
   await page.reload();
 

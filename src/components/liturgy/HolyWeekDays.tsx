@@ -47,7 +47,7 @@ export function HolyWeekDays({ index: { days, litany }, initialDate }: HolyWeekD
               variant="small"
               isCentered
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              style={{ padding: 4 }}
+              style={{ paddingVertical: 4 }}
             >
               {day.title}
             </AppText>

@@ -22,5 +22,9 @@ export function resolveChoices(parts: (Block | ChoiceSlot)[], selectedIds: Selec
 /** The people recognize the text that the priest has chosen by its first words. */
 export function getOpeningWords({ blocks }: ChoiceOption): string {
   const paragraph = blocks.find(({ type }) => type === 'paragraph');
-  return paragraph ? `${getBlockText(paragraph).split(' ', OPENING_WORD_COUNT).join(' ')}…` : '';
+  if (!paragraph) return '';
+  return getBlockText(paragraph)
+    .split(' ', OPENING_WORD_COUNT)
+    .join(' ')
+    .replace(/[.،]?$/, '…');
 }
