@@ -14,7 +14,11 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     baseURL,
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      // No test reaches another host. The Firestore SDK otherwise probes one when its server is down.
+      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${E2E_ADDRESS.host}`],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',

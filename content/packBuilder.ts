@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { build } from 'esbuild';
@@ -27,7 +27,7 @@ export async function buildPacks(options: BuildOptions): Promise<PackName[]> {
   if (isRelease) rmSync(outputDirectory, { recursive: true, force: true });
 
   const unavailablePackNames: PackName[] = [];
-  for (const packName of packNames.filter((name) => existsSync(getImporterPath(name)))) {
+  for (const packName of packNames) {
     const sourceIds = await listSourceIds(packName);
     if (sourceIds.some((sourceId) => excludedSourceIds.includes(sourceId))) {
       console.log(`${packName}: excluded from the release`);

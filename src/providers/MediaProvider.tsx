@@ -2,7 +2,7 @@ import { onlineManager, type QueryClient, useQueryClient } from '@tanstack/react
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { audioStrings } from '@/constants/strings/audio';
-import { useHasFirstScreenLoaded } from '@/hooks/reminders/useHasFirstScreenLoaded';
+import { useHasFirstScreenLoaded } from '@/hooks/useHasFirstScreenLoaded';
 import { PACK_QUERY_KEY } from '@/hooks/usePackQuery';
 import { readContentVersions } from '@/repository/firestore/contentVersions';
 import type { Services } from '@/services';

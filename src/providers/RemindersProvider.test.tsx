@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 import { useChurchModeStore } from '@/store/churchMode';
 import { replaceStoreEntries } from '@/store/persistence/database';
 import { remindersStore } from '@/store/reminders/reminders';
-import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { createFakePackReader } from '../../dev/fakes/fakePackSource';
 import {
   createPreferenceEntries,
@@ -36,14 +35,12 @@ async function restoreReminders(reminders) {
 beforeEach(() => AppState.addEventListener.mockClear());
 
 it('does no scheduling or widget work before the first screen has loaded', async () => {
-  const packReader = { ...createFakePackReader({}), readJson: () => new Promise(() => {}) };
-  const keyValueStorage = createFakeKeyValueStorage();
-  jest.spyOn(keyValueStorage, 'getItem');
-  await renderApp('', { entries, serviceOverrides: { packReader, keyValueStorage } });
+  const packReader = { ...createFakePackReader({}), readJson: jest.fn(() => new Promise(() => {})) };
+  await renderApp('', { entries, serviceOverrides: { packReader } });
 
   await waitForScheduleSync();
 
-  expect(keyValueStorage.getItem).not.toHaveBeenCalledWith('cache/passageTexts');
+  expect(packReader.readJson).not.toHaveBeenCalledWith('bible', 'daily_verses');
 });
 
 it('submits every notification again on a return to the foreground', async () => {

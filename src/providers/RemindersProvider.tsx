@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useExcessReminderWarning } from '@/hooks/reminders/useExcessReminders';
-import { useHasFirstScreenLoaded } from '@/hooks/reminders/useHasFirstScreenLoaded';
+import { useHasFirstScreenLoaded } from '@/hooks/useHasFirstScreenLoaded';
 import { useNotificationSync } from '@/hooks/reminders/useNotificationSync';
 import { useNotificationTaps } from '@/hooks/reminders/useNotificationTaps';
 import { usePermissionRefresh } from '@/hooks/reminders/usePermissionRefresh';

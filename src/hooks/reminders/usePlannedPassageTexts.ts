@@ -1,7 +1,6 @@
 import type { PassageTexts } from '@/lib/reminders/notificationContent';
 import { listPlannedPassageIds } from '@/lib/reminders/notificationPlan';
-import { useServices } from '@/providers/ServicesProvider';
-import { loadCachedPassageTexts } from '@/repository/cachedPassageTexts';
+import { readPassageTexts } from '@/repository/passageTexts';
 import { useReminders } from '@/store/reminders/reminders';
 import { useSettings } from '@/store/settings';
 import { useVerseFormatter } from '../bible/usePassageText';
@@ -15,13 +14,12 @@ const NO_TEXTS: PassageTexts = {};
  * A failed read gives no texts, so that reminders are still scheduled.
  */
 export function usePlannedPassageTexts(): PassageTexts | undefined {
-  const { keyValueStorage } = useServices();
   const { showsDiacritics } = useSettings();
   const formatVerse = useVerseFormatter();
   const passageIds = listPlannedPassageIds(useReminders(), useCurrentDate());
 
   const query = usePackQuery(['plannedPassageTexts', passageIds, showsDiacritics], async (packReader) => {
-    const texts = await loadCachedPassageTexts(packReader, keyValueStorage, passageIds);
+    const texts = await readPassageTexts(packReader, passageIds);
     return Object.fromEntries(passageIds.map((id) => [id, formatVerse(texts[id])]));
   });
   return query.isLoadingError ? NO_TEXTS : query.data;

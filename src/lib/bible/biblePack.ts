@@ -1,5 +1,7 @@
 import { buildSearchCorpus } from '../search/corpus';
 import { type ChapterLocation, CHAPTERS } from './books';
+import dailyVerseIds from './dailyVerseIds.json';
+import { listVerseLocations, parsePassageIdOrThrow } from './passage';
 
 /** `verses[0]` is verse 1. `title` is a psalm's heading. */
 export type BibleChapter = { title?: string; verses: string[] };
@@ -8,6 +10,7 @@ export type BibleChapter = { title?: string; verses: string[] };
 export type BibleFile = Record<number, BibleChapter>;
 
 export const BIBLE_CORPUS_FILE_NAME = 'search';
+export const DAILY_VERSES_FILE_NAME = 'daily_verses';
 
 /** Keeps each file small, because a list of search results or cross-references reads many of them. */
 const CHAPTERS_PER_FILE = 10;
@@ -30,5 +33,17 @@ export function buildBiblePackFiles(
     const [firstVerse, ...otherVerses] = chapter.verses;
     searchDocuments.push(`${chapter.title ?? ''} ${firstVerse}`, ...otherVerses);
   }
-  return { ...files, [BIBLE_CORPUS_FILE_NAME]: buildSearchCorpus(searchDocuments) };
+
+  const dailyVerseTexts = dailyVerseIds.map((passageId) => {
+    const locations = listVerseLocations(parsePassageIdOrThrow(passageId));
+    return [
+      passageId,
+      locations.map((location) => getChapter(location).verses[location.verse - 1]).join(' '),
+    ];
+  });
+  return {
+    ...files,
+    [DAILY_VERSES_FILE_NAME]: Object.fromEntries(dailyVerseTexts),
+    [BIBLE_CORPUS_FILE_NAME]: buildSearchCorpus(searchDocuments),
+  };
 }

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSettings } from '@/store/settings';
-import { PACK_QUERY_KEY } from '../usePackQuery';
+import { PACK_QUERY_KEY } from './usePackQuery';
 
 const POLL_INTERVAL_MS = 1000;
 
