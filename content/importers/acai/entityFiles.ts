@@ -38,7 +38,7 @@ export function buildEntityFiles(
 }
 
 function buildIndexFile(entities: PackEntity[]): EntityIndexFile {
-  const sortKeys = entities.map(({ name }) => normalizeSearchText(name));
+  const normalizedNames = entities.map(({ name }) => normalizeSearchText(name));
   const collator = new Intl.Collator('ar');
   return {
     entities: entities.map(({ id, name, qualifier, verses, summaryFields }) => ({
@@ -48,8 +48,9 @@ function buildIndexFile(entities: PackEntity[]): EntityIndexFile {
       verseCount: verses.length,
       ...summaryFields,
     })),
+    normalizedNames,
     alphabeticalIndexes: [...entities.keys()].sort((first, second) =>
-      collator.compare(sortKeys[first], sortKeys[second]),
+      collator.compare(normalizedNames[first], normalizedNames[second]),
     ),
     corpus: buildSearchCorpus(
       entities.map(({ name, qualifier, aliases }) => [...new Set([name, qualifier, ...aliases])].join(' ')),

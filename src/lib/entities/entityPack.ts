@@ -24,6 +24,8 @@ export type EntityDetail = {
 export type EntityIndexFile<Summary extends EntitySummary = EntitySummary> = {
   /** The most mentioned first. */
   entities: Summary[];
+  /** The name of each entity as search compares it, so that ranking normalizes nothing on the phone. */
+  normalizedNames: string[];
   /** The indexes of `entities`, ordered by name. */
   alphabeticalIndexes: number[];
   /** One document per entity: its name, qualifier and other names. */

@@ -4,6 +4,7 @@ import { searchEntities } from './entitySearch';
 const names = ['يوحنا', 'حنانيا', 'حنان'];
 const index = {
   entities: names.map((name) => ({ id: name, name })),
+  normalizedNames: names,
   alphabeticalIndexes: [2, 1, 0],
   corpus: buildSearchCorpus(names),
 };

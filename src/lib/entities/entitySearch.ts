@@ -1,5 +1,4 @@
 import { searchCorpus } from '../search/corpus';
-import { normalizeSearchText } from '../search/normalization';
 import { findQueryRejection, parseSearchQuery } from '../search/query';
 import type { EntityIndexFile, EntitySummary } from './entityPack';
 
@@ -7,7 +6,7 @@ export type EntityOrder = 'mostMentioned' | 'alphabetical';
 
 /** Returns the matches of `query`, best first, or every entity in `order` while the query is too short. */
 export function searchEntities<Summary extends EntitySummary>(
-  { entities, alphabeticalIndexes, corpus }: EntityIndexFile<Summary>,
+  { entities, normalizedNames, alphabeticalIndexes, corpus }: EntityIndexFile<Summary>,
   query: string,
   order: EntityOrder = 'mostMentioned',
 ): Summary[] {
@@ -21,14 +20,13 @@ export function searchEntities<Summary extends EntitySummary>(
 
   // The sort is stable, so the most mentioned stay first within a rank.
   return searchCorpus(corpus, parsedQuery)
-    .map((index) => ({ entity: entities[index], rank: rankName(entities[index].name, spellings) }))
+    .map((index) => ({ entity: entities[index], rank: rankName(normalizedNames[index], spellings) }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ entity }) => entity);
 }
 
 /** An exact name ranks before a name that starts with the query, and that before any other match. */
-function rankName(name: string, spellings: string[]): number {
-  const normalizedName = normalizeSearchText(name);
+function rankName(normalizedName: string, spellings: string[]): number {
   if (spellings.includes(normalizedName)) return 0;
   return spellings.some((spelling) => normalizedName.startsWith(spelling)) ? 1 : 2;
 }
