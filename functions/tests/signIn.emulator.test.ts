@@ -1,9 +1,10 @@
+import { getAuth } from 'firebase-admin/auth';
 import { signInWithCustomToken } from 'firebase/auth';
 import { formatDigits } from '@/lib/text/digits';
 import { readMails, readSignInCode } from '../../dev/backend/mailbox';
 import { UNIT_TEST_ADDRESS } from '../../dev/environment';
 import { createGuest, expectRefusal } from './support/clients';
-import { database, findDocuments, readDocument } from './support/database';
+import { adminApp, database, findDocuments, readDocument } from './support/database';
 import { CODE_VERIFIER, generateEmail, openPage, submitCode, submitEmail } from './support/signInPage';
 
 let email;
@@ -55,6 +56,12 @@ it('keeps the display name at a later sign-in', async () => {
   await database.doc(`users/${await signIn()}`).update({ displayName: 'مينا' });
 
   expect(await readDocument(`users/${await signIn()}`)).toMatchObject({ displayName: 'مينا' });
+});
+
+it('does not sign in to an account that holds the address unverified', async () => {
+  const unverifiedUser = await getAuth(adminApp).createUser({ email, emailVerified: false });
+
+  expect(await signIn()).not.toBe(unverifiedUser.uid);
 });
 
 describe('the mailed code', () => {

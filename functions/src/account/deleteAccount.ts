@@ -1,9 +1,4 @@
-import { getCollection } from '../shared/database';
 import { defineCallable } from '../shared/defineCallable';
-import { deleteAuthUser } from './authUsers';
+import { deleteUser } from './users';
 
-/** Deleting the user's document blocks their further writes and starts `cleanUpDeletedUser`. */
-export const deleteAccount = defineCallable('deleteAccount', async (_, uid) => {
-  await getCollection('users').doc(uid).delete();
-  await deleteAuthUser(uid);
-});
+export const deleteAccount = defineCallable('deleteAccount', (_, uid) => deleteUser(uid));

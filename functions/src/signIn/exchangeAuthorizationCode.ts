@@ -1,6 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { Timestamp } from 'firebase-admin/firestore';
-import { findOrCreateAuthUser } from '../account/authUsers';
+import { findOrCreateUser } from '../account/users';
 import { adminApp, database, getCollection } from '../shared/database';
 import { defineGuestCallable } from '../shared/defineCallable';
 import { RefusalError } from '../shared/refusalError';
@@ -18,13 +17,6 @@ function consumeAuthorizationCode(authorizationCode: string): Promise<Authorizat
   });
 }
 
-function ensureUserDocument(uid: string): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const user = await transaction.get(getCollection('users').doc(uid));
-    if (!user.exists) transaction.create(user.ref, { displayName: null, createdAt: Timestamp.now() });
-  });
-}
-
 export const exchangeAuthorizationCode = defineGuestCallable(
   'exchangeAuthorizationCode',
   async ({ authorizationCode, codeVerifier }) => {
@@ -38,8 +30,7 @@ export const exchangeAuthorizationCode = defineGuestCallable(
       throw new RefusalError('invalidAuthorizationCode', message);
     }
 
-    const uid = await findOrCreateAuthUser(grant.email);
-    await ensureUserDocument(uid);
+    const uid = await findOrCreateUser(grant.email);
     return { customToken: await getAuth(adminApp).createCustomToken(uid) };
   },
 );
