@@ -17,7 +17,8 @@ type PagingOptions<T> = {
 
 /**
  * Watches consecutive pages. Every page but the last is bounded by time and not by count, so a new item
- * cannot push another into a gap between pages, and loading a page does not read the earlier ones again.
+ * cannot push another into a gap between pages. Loading a page reads the one before it once more, as a time
+ * range, and none of the earlier ones.
  */
 export function watchPagedList<T>({
   cursors,
