@@ -4,8 +4,9 @@ import { resolveChoices } from '@/lib/liturgy/choices';
 import { LITURGY_SERVICE_IDS, SERVICE_IDS } from '@/lib/liturgy/liturgyPack';
 import { selectSeasonalOptions } from '@/lib/liturgy/seasonalTexts';
 import { getBlockText } from '@/lib/text/blocks';
+import { loadReadings } from '@/repository/lectionary';
 import { loadLiturgyService } from '@/repository/liturgy';
-import { loadServiceBlocks } from '@/repository/readingBlocks';
+import { loadReadingBlocks } from '@/repository/readingBlocks';
 import { loadSaints } from '@/repository/synaxarium';
 import { packReader } from './builtPacks';
 
@@ -17,6 +18,11 @@ async function loadTexts(serviceId, date, selectedIds = {}) {
   return resolveChoices(parts, { ...selectSeasonalOptions(getChurchDay(date)), ...selectedIds }).map(
     getBlockText,
   );
+}
+
+async function loadLectionaryBlocks(date, serviceId) {
+  const readings = (await loadReadings(packReader, date)).filter(({ service }) => service === serviceId);
+  return (await Promise.all(readings.map((reading) => loadReadingBlocks(packReader, reading)))).flat();
 }
 
 function joinVerses(parts) {
@@ -35,8 +41,7 @@ it.each([
     const mismatchedDates = [];
     for (const date of DATES_OF_2027) {
       const actual = joinVerses(await loadLiturgyService(packReader, serviceId, date));
-      if (actual !== joinVerses(await loadServiceBlocks(packReader, date, lectionaryId)))
-        mismatchedDates.push(date);
+      if (actual !== joinVerses(await loadLectionaryBlocks(date, lectionaryId))) mismatchedDates.push(date);
     }
 
     expect(mismatchedDates).toEqual([]);

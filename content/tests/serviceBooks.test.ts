@@ -1,5 +1,6 @@
 import { getChurchDay } from '@/lib/calendar/churchDay';
 import { resolveChoices } from '@/lib/liturgy/choices';
+import { findNextService } from '@/lib/liturgy/holyWeek';
 import { HOUR_IDS } from '@/lib/liturgy/hours';
 import { SERVICE_IDS } from '@/lib/liturgy/liturgyPack';
 import { selectSeasonalOptions } from '@/lib/liturgy/seasonalTexts';
@@ -148,6 +149,12 @@ describe('the Holy Week book', () => {
     const hours = await Promise.all(hourIds.map((id) => loadBlocks('holyWeek', id)));
 
     expect(hours.filter((blocks) => blocks.some(({ type }) => type === 'verse'))).toHaveLength(53);
+  });
+
+  it("leads from a day's last hour to the eve of the next", async () => {
+    const index = await loadHolyWeekIndex(packReader);
+
+    expect(findNextService(index, 'monday_daytime_11').title).toBe('ليلة الثلاثاء: الساعة الأولى');
   });
 
   it('has the 22 chapters of Revelation on Bright Saturday', async () => {
