@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DayObservances } from '@/components/calendar/DayObservances';
 import { DayStepper } from '@/components/calendar/DayStepper';
 import { DayTitles } from '@/components/calendar/DayTitles';
+import { FeastNewsList } from '@/components/inbox/FeastNewsList';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { DayServices } from '@/components/lectionary/DayServices';
@@ -20,6 +21,7 @@ export function CalendarDayScreen({ route }: StaticScreenProps<{ date: string }>
       <DayStepper date={date} onChange={setDate} />
       <DayTitles date={date} />
       <DayObservances date={date} />
+      <FeastNewsList date={date} />
       <DayServices date={date} />
       <DaySaints date={date} />
     </ScrollScreen>

@@ -4,16 +4,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { CREDITS } from '@/constants/credits';
 import { commonStrings } from '@/constants/strings/common';
 import { settingsStrings } from '@/constants/strings/settings';
-import sources from '../../../content/sources.json';
 
 const strings = settingsStrings.about;
-
-const CREDITS = [
-  ...Object.values(sources),
-  { title: strings.fonts, credit: strings.fontsCredit, licence: strings.fontsLicence },
-];
 
 export function AboutScreen(): ReactElement {
   return (
