@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { App } from '@/App';
+import { useNativeColorScheme } from '@/providers/ThemeProvider';
 import type { Services } from '@/services';
 import { createNativeServices } from '@/services/native';
 import { registerWidgetTask } from '@/widgets';
@@ -17,4 +18,9 @@ function getServices(): Services {
   return services;
 }
 
-registerRootComponent(() => createElement(App, { services: getServices() }));
+function Root(): ReactElement {
+  useNativeColorScheme();
+  return createElement(App, { services: getServices() });
+}
+
+registerRootComponent(Root);

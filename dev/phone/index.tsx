@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
 import { App } from '@/App';
+import { useNativeColorScheme } from '@/providers/ThemeProvider';
 import { createNativeServices } from '@/services/native';
 import { registerWidgetTask } from '@/widgets';
 import { getDevAddress } from '../address';
@@ -18,4 +20,9 @@ const services = createNativeServices({
   networkServices: createPhoneNetworkServices(address),
 });
 
-registerRootComponent(() => <App services={services} />);
+function Root(): ReactElement {
+  useNativeColorScheme();
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

@@ -8,6 +8,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { MiniPlayer } from '@/components/audio/MiniPlayer';
+import { SheetUnderlay } from '@/components/layout/SheetUnderlay';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,10 +26,10 @@ const TABS: Record<string, { label: string; icon: LucideIcon }> = {
 /** Replaces the default bar, whose labels clip the dots below Arabic letters. */
 export function TabBar(props: BottomTabBarProps): ReactElement {
   return (
-    <>
+    <SheetUnderlay>
       <MiniPlayer />
       <TabList {...props} />
-    </>
+    </SheetUnderlay>
   );
 }
 

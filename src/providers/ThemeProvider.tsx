@@ -2,7 +2,7 @@ import { TamaguiProvider, Theme } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { PALETTES } from '@/constants/palettes';
 import { useSettings } from '@/store/settings';
 import { tamaguiConfig } from '../../tamagui.config';
@@ -22,4 +22,12 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
       <Theme name={themeName}>{children}</Theme>
     </TamaguiProvider>
   );
+}
+
+/** Applies the theme setting to native dialogs, pickers and the iOS keyboard. A phone entry point calls it. */
+export function useNativeColorScheme(): void {
+  const { theme } = useSettings();
+  useEffect(() => {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 }

@@ -8,6 +8,7 @@ import { MiniPlayer } from '@/components/audio/MiniPlayer';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SheetUnderlay } from './SheetUnderlay';
 import { StorageBanner } from './StorageBanner';
 
 export type ScreenProps = Partial<ScreenHeaderProps> & {
@@ -24,21 +25,23 @@ export function Screen({ title, actions, footer, hidesMiniPlayer, children }: Sc
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <LinearGradient
-      colors={[colors.pageTop, colors.pageMiddle, colors.page]}
-      style={{ flex: 1, paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {title !== undefined && <ScreenHeader title={title} actions={actions} />}
-        <StorageBanner />
-        <YStack flex={1}>{children}</YStack>
-        {Boolean(footer) && (
-          <YStack paddingHorizontal={SCREEN_MARGIN} paddingVertical={8} gap={8}>
-            {footer}
-          </YStack>
-        )}
-      </KeyboardAvoidingView>
-      {!isAboveTabBar && !hidesMiniPlayer && <MiniPlayer />}
-    </LinearGradient>
+    <SheetUnderlay style={{ flex: 1 }}>
+      <LinearGradient
+        colors={[colors.pageTop, colors.pageMiddle, colors.page]}
+        style={{ flex: 1, paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }}
+      >
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {title !== undefined && <ScreenHeader title={title} actions={actions} />}
+          <StorageBanner />
+          <YStack flex={1}>{children}</YStack>
+          {Boolean(footer) && (
+            <YStack paddingHorizontal={SCREEN_MARGIN} paddingVertical={8} gap={8}>
+              {footer}
+            </YStack>
+          )}
+        </KeyboardAvoidingView>
+        {!isAboveTabBar && !hidesMiniPlayer && <MiniPlayer />}
+      </LinearGradient>
+    </SheetUnderlay>
   );
 }

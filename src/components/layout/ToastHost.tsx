@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMiniPlayerHeight } from '@/components/audio/MiniPlayer';
 import { Banner } from '@/components/ui/Banner';
@@ -11,7 +11,8 @@ const ACTION_TOAST_DURATION_MS = 8000;
 
 export function ToastHost(): ReactElement | null {
   const { toast } = useToastStore();
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + useMiniPlayerHeight() + SCREEN_MARGIN;
+  const bottomBarsHeight = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + useMiniPlayerHeight();
+  const bottom = useKeyboardHeight() + bottomBarsHeight + SCREEN_MARGIN;
 
   useEffect(() => {
     if (!toast) return;
@@ -29,6 +30,7 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <View
+      testID="toast"
       style={{
         position: 'absolute',
         bottom,
@@ -44,4 +46,19 @@ export function ToastHost(): ReactElement | null {
       />
     </View>
   );
+}
+
+/** The keyboard covers the window and does not resize it, on iOS and on edge-to-edge Android. */
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return height;
 }

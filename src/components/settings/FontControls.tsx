@@ -52,7 +52,8 @@ export function FontControls(): ReactElement {
           onPress={() => setFontSize(fontSize - 1)}
         />
         <Slider
-          aria-label={settingsStrings.fontSize}
+          // The slider passes its props to a native view, which does not know `aria-label`.
+          accessibilityLabel={settingsStrings.fontSize}
           aria-valuenow={fontSize}
           value={fontSize}
           minimumValue={MIN_FONT_SIZE}

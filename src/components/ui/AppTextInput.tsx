@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { INTERFACE_FONT } from '@/constants/fonts';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -15,6 +15,9 @@ export function AppTextInput({ label, style, ...props }: AppTextInputProps): Rea
       aria-label={label}
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS derives its caret and a translucent highlight from this colour. Android paints it behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.selectedBorder}
       style={[
         {
           minHeight: MIN_TOUCH_SIZE,

@@ -5,13 +5,16 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
+  useBottomSheetModal,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import { Theme, useThemeName } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
-import { type Key, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { type Key, type ReactElement, type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideSheetUnderlays } from '@/components/layout/SheetUnderlay';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -30,6 +33,11 @@ type SheetProps = {
   children: ReactNode;
 };
 
+/** Only a drag that leaves this range vertically moves the sheet. A horizontal one belongs to a slider or swipe. */
+const DRAG_THRESHOLD_RANGE: [number, number] = [-8, 8];
+
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
+
 /**
  * A bottom sheet that is open while it is mounted. It scrolls, and Android's Back closes it.
  * Its children render in a portal, so `useRoute` and `useFocusEffect` are not available to them.
@@ -45,6 +53,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [hasOpened, setHasOpened] = useState(false);
+  const navigation = use(NavigationContext);
   const themeName = useThemeName();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
@@ -59,6 +68,13 @@ export function Sheet({
     });
     return () => subscription.remove();
   }, []);
+
+  // A link or a notification opens a screen while the owner stays mounted, and the sheet would cover it.
+  useEffect(() => navigation?.addListener('blur', () => modalRef.current?.dismiss()), [navigation]);
+
+  useEffect(() => {
+    if (hasOpened) return hideSheetUnderlays();
+  }, [hasOpened]);
 
   // The library also reports a dismissal after an unmount, when the owner may already show another sheet.
   function handleDismiss(): void {
@@ -79,15 +95,23 @@ export function Sheet({
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? [maxHeight] : undefined}
       maxDynamicContentSize={maxHeight}
+      activeOffsetY={DRAG_THRESHOLD_RANGE}
+      failOffsetX={DRAG_THRESHOLD_RANGE}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       handleComponent={null}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: colors.card }}
     >
-      <BottomSheetScrollView key={scrollKey} ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        key={scrollKey}
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      >
         <Theme name={themeName}>
           <YStack
             role="dialog"
@@ -115,6 +139,20 @@ export function Sheet({
         </Theme>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Confines VoiceOver to the sheet. A modal view hides only its siblings, so it must be the outermost one. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
+  const { dismiss } = useBottomSheetModal();
+  return (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => dismiss()}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
   );
 }
 
