@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { deflateSync } from 'node:zlib';
 import { CACHE_DIRECTORY } from '../content/paths';
 import { runCommand } from '../content/runCommand';
 
@@ -8,8 +9,11 @@ const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'export');
 const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|e2e|benchmarks|functions)\//;
 const MAX_BYTECODE_BYTES = 8_000_000;
+const MAX_COMPRESSED_PACK_BYTES = 25_000_000;
 
-type ExportMetadata = { fileMetadata: Record<string, { bundle: string; assets: { ext: string }[] }> };
+type ExportMetadata = {
+  fileMetadata: Record<string, { bundle: string; assets: { path: string; ext: string }[] }>;
+};
 
 function readExportedJson<T>(relativePath: string): T {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
@@ -24,13 +28,18 @@ function checkExport(platform: string): void {
   if (forbiddenSources.length > 0)
     throw new Error(`${platform} bundle contains ${forbiddenSources.join(', ')}`);
 
-  const packAssetCount = assets.filter(({ ext }) => ext === 'pack').length;
-  if (packAssetCount === 0) throw new Error(`${platform} export must contain packs as assets, found none`);
+  const packPaths = assets
+    .filter(({ ext }) => ext === 'pack')
+    .map((asset) => path.join(OUTPUT_DIRECTORY, asset.path));
+  const packBytes = packPaths.reduce((sum, packPath) => sum + deflateSync(readFileSync(packPath)).length, 0);
+  checkSize(`${platform} compressed pack assets`, packBytes, MAX_COMPRESSED_PACK_BYTES);
+  checkSize(`${platform} bytecode`, statSync(path.join(OUTPUT_DIRECTORY, bundle)).size, MAX_BYTECODE_BYTES);
+}
 
-  const { size } = statSync(path.join(OUTPUT_DIRECTORY, bundle));
-  if (size > MAX_BYTECODE_BYTES)
-    throw new Error(`${platform} bytecode must be at most ${MAX_BYTECODE_BYTES} bytes, received ${size}`);
-  console.log(`${platform}: ${size} bytes of bytecode, ${packAssetCount} pack assets`);
+function checkSize(name: string, sizeBytes: number, maxBytes: number): void {
+  if (sizeBytes === 0 || sizeBytes > maxBytes)
+    throw new Error(`${name} must be 1 to ${maxBytes} bytes, received ${sizeBytes}`);
+  console.log(`${name}: ${sizeBytes} bytes`);
 }
 
 runCommand(async () => {

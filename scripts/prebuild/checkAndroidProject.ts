@@ -30,6 +30,14 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const resourceDirectory = path.join(appDirectory, 'src/main/res');
   assertFileExists(path.join(resourceDirectory, 'raw', BELLS_FILE_NAME));
   assertFileExists(path.join(resourceDirectory, 'drawable-xxxhdpi/notification_icon.png'));
+  assertFileContains(
+    path.join(appDirectory, 'src/main/java/org/mangaleya/app/MainApplication.kt'),
+    'forceRTL(this, true)',
+  );
+  assertFileContains(
+    path.join(projectDirectory, 'android/gradle.properties'),
+    'AsyncStorage_db_size_in_MB=256',
+  );
 
   for (const name of WIDGET_NAMES) {
     assertFileContains(path.join(appDirectory, MANIFEST_PATH), `<receiver android:name=".widget.${name}"`);

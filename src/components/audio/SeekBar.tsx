@@ -26,7 +26,8 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
   return (
     <YStack>
       <Slider
-        aria-label={audioStrings.player.position}
+        accessibilityLabel={audioStrings.player.position}
+        accessibilityValue={{ text: formatDuration(positionSec) }}
         aria-valuenow={positionSec}
         aria-valuetext={formatDuration(positionSec)}
         value={drag?.startSec ?? positionSec}

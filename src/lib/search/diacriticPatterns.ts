@@ -1,6 +1,6 @@
 import { cleanArabicText, DIACRITIC_CLASS, LETTER_VARIANTS, normalizeSearchText } from './normalization';
 
-const VOCALIZED_LETTER = new RegExp(`([\\p{L}\\p{N}])(${DIACRITIC_CLASS}*)`, 'gu');
+const VOCALIZED_LETTER = /([\p{L}\p{N}])(\p{M}*)/gu;
 const VOCALIZED_WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const DIACRITIC = new RegExp(DIACRITIC_CLASS);
 
