@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { buildPacks } from '../content/packBuilder';
 import { PACKS_DIRECTORY } from '../content/paths';
 import { runCommand } from '../content/runCommand';
+import { buildReleasePacks } from './publishing/releasePacks';
 
 const SETTING_NAMES = [
   'EXPO_PUBLIC_FIREBASE_API_KEY',
@@ -11,9 +11,7 @@ const SETTING_NAMES = [
 ];
 
 runCommand(async () => {
-  const unavailablePackNames = await buildPacks({ outputDirectory: PACKS_DIRECTORY, isRelease: true });
-  if (unavailablePackNames.length > 0) throw new Error(`Packs not built: ${unavailablePackNames.join(', ')}`);
-
+  await buildReleasePacks(PACKS_DIRECTORY);
   execFileSync('npx', ['expo', 'prebuild', '--clean', '--no-install'], { stdio: 'inherit' });
 
   if (existsSync('.env')) process.loadEnvFile();

@@ -1,22 +1,18 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { buildPacks } from '../content/packBuilder';
 import { CACHE_DIRECTORY } from '../content/paths';
 import { runCommand } from '../content/runCommand';
 import { readDurationSec } from './publishing/audioDuration';
 import { stagePacks } from './publishing/packStaging';
 import { stageRecordings } from './publishing/recordingStaging';
+import { buildReleasePacks } from './publishing/releasePacks';
 import { DEFAULT_UPLOAD_DIRECTORY } from './publishing/uploadDirectory';
 
 const RELEASE_PACKS_DIRECTORY = path.join(CACHE_DIRECTORY, 'release-packs');
 
 /** Publishing distributes the texts, so the rights decisions of a release apply. */
 async function stageReleasePacks(uploadDirectory: string): Promise<void> {
-  const unavailablePackNames = await buildPacks({
-    outputDirectory: RELEASE_PACKS_DIRECTORY,
-    isRelease: true,
-  });
-  if (unavailablePackNames.length > 0) throw new Error(`Packs not built: ${unavailablePackNames.join(', ')}`);
+  await buildReleasePacks(RELEASE_PACKS_DIRECTORY);
   const versions = stagePacks(RELEASE_PACKS_DIRECTORY, uploadDirectory);
   console.log(`Staged ${Object.keys(versions).length} packs.`);
 }

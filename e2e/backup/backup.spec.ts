@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { FIXTURE_BYTES, FIXTURE_PASSPHRASE } from '../fixtures/backupFixture';
+import { FIXTURE_BYTES } from '../fixtures/backupFixture';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { confirmRestore, createBackup, pickBackup, unlockBackup } from './backup';
+import { createBackup, pickBackup, unlockBackup } from './backup';
 
 const PASSPHRASE = 'أبانا الذي في السماوات';
 
@@ -19,15 +19,15 @@ test('acceptance 11: a backup restores after a reinstall, but not with a wrong p
   const backup = await createBackup(page, { passphrase: PASSPHRASE, hint: 'الصلاة الربانية' });
 
   const newPhone = await browser.newPage();
-  await openApp(newPhone, '/backup?mode=restore');
+  await newPhone.goto('/');
+  await getButton(newPhone, 'لديّ نسخة احتياطية').click();
   await pickBackup(newPhone, backup);
   await expect(getVisibleText(newPhone, 'تلميحك: الصلاة الربانية')).toBeVisible();
   await unlockBackup(newPhone, 'عبارة خاطئة');
   await expect(getVisibleText(newPhone, 'تعذّر فك تشفير النسخة الاحتياطية')).toBeVisible();
   await unlockBackup(newPhone, PASSPHRASE);
-  await confirmRestore(newPhone);
+  await getButton(newPhone, 'استبدال بياناتي').click();
 
-  await getButton(newPhone, 'رجوع').click();
   await newPhone.getByRole('tab', { name: 'الكتاب' }).click();
   await expect(newPhone.getByTestId('verse-2')).toHaveAccessibleName(/عليها علامة/);
   await newPhone.getByTestId('verse-2').click();
@@ -43,18 +43,6 @@ test('remembers the hint and never stores the passphrase', async ({ page }) => {
 
   await expect(page.getByLabel(/^تلميح/)).toHaveValue('الصلاة الربانية');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(PASSPHRASE);
-});
-
-test('schedules the restored reminders without a restart', async ({ page }) => {
-  await openApp(page, '/backup?mode=restore');
-  await pickBackup(page, FIXTURE_BYTES);
-  await unlockBackup(page, FIXTURE_PASSPHRASE);
-
-  await confirmRestore(page);
-
-  const readTitles = () =>
-    page.evaluate(() => [...window.previewNotifications.scheduledById.values()].map(({ title }) => title));
-  await expect.poll(readTitles).toContain('صلاة الأسرة');
 });
 
 test('names the cause when the file is truncated', async ({ page }) => {

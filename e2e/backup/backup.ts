@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect } from '@playwright/test';
-import { getButton, getVisibleText } from '../support/app';
+import { getButton } from '../support/app';
 
 function getPassphraseField(page) {
   return page.getByLabel('عبارة المرور', { exact: true });
@@ -28,9 +27,4 @@ export async function pickBackup(page, buffer) {
 export async function unlockBackup(page, passphrase) {
   await getPassphraseField(page).fill(passphrase);
   await getButton(page, 'فتح النسخة').click();
-}
-
-export async function confirmRestore(page) {
-  await getButton(page, 'استبدال بياناتي').click();
-  await expect(getVisibleText(page, 'تمت استعادة بياناتك')).toBeVisible();
 }

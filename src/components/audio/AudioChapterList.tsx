@@ -1,10 +1,7 @@
 import { YStack } from '@tamagui/stacks';
-import MicOff from 'lucide-react-native/icons/mic-off';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { MessageState } from '@/components/ui/MessageState';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { SCREEN_MARGIN } from '@/constants/layout';
-import { audioStrings } from '@/constants/strings/audio';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AudioCatalog } from '@/lib/audio/catalogs';
 import { listAudioChapters } from '@/lib/audio/downloads';
@@ -15,6 +12,7 @@ import { useStoredEntries } from '@/store/persistence';
 import { AudioBookCard } from './AudioBookCard';
 import { AudioChapterRow } from './AudioChapterRow';
 import { DeleteDownloadsSheet, type Deletion } from './DeleteDownloadsSheet';
+import { UnrecordedBookState } from './UnrecordedBookState';
 
 type AudioChapterListProps = {
   book: number;
@@ -62,13 +60,7 @@ export function AudioChapterList({
             />
           </YStack>
         }
-        ListEmptyComponent={
-          <MessageState
-            icon={MicOff}
-            title={audioStrings.bookNotRecorded}
-            hint={audioStrings.bookNotRecordedHint}
-          />
-        }
+        ListEmptyComponent={catalog && <UnrecordedBookState catalog={catalog} onSelectBook={onSelectBook} />}
       />
       {deletion && <DeleteDownloadsSheet {...deletion} onClose={() => setDeletion(null)} />}
     </>

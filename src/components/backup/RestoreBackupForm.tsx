@@ -12,8 +12,8 @@ import { RestoreSheet } from './RestoreSheet';
 
 const strings = backupStrings.restore;
 
-export function RestoreBackupForm(): ReactElement {
-  const restore = useBackupRestore();
+export function RestoreBackupForm({ onRestored }: { onRestored?(): void }): ReactElement {
+  const restore = useBackupRestore(onRestored);
   const { file, snapshot, errorMessage, isBusy } = restore;
 
   if (!file) {

@@ -33,6 +33,7 @@ export const backupStrings = {
     failed: 'تعذّر إنشاء النسخة. تأكد من وجود مساحة على الهاتف ثم حاول مرة أخرى.',
     problems: {
       tooShort: 'اكتب ٨ أحرف على الأقل',
+      invisibleCharacter: 'في العبارة مسافة في أولها أو آخرها، أو علامة لا تظهر. اكتبها من جديد.',
       mismatch: 'العبارتان غير متطابقتين',
       hintTooLong: 'التلميح أطول من ١٠٠ حرف',
       hintContainsPassphrase: 'لا تكتب عبارة المرور نفسها في التلميح',

@@ -12,8 +12,10 @@ export const settingsStrings = {
   showsVerseNumbers: 'إظهار أرقام الآيات',
   onboarding: {
     tagline: 'كتابك وكنيستك معك كل يوم',
-    hint: 'اختر ما يريح عينيك. يمكنك تغييره في أي وقت.',
+    hint: 'اختر ما يناسبك. يمكنك تغييره في أي وقت.',
     start: 'ابدأ',
+    restore: 'لديّ نسخة احتياطية',
+    restoreTitle: 'أهلًا بعودتك',
   },
   about: {
     title: 'عن منجلية',

@@ -20,7 +20,7 @@ type BackupRestore = RestoreState & {
 
 const strings = backupStrings.restore;
 
-export function useBackupRestore(): BackupRestore {
+export function useBackupRestore(onRestored?: () => void): BackupRestore {
   const { cryptography, documentExchange } = useServices();
   const { playback } = useMedia();
   const [state, setState] = useState<RestoreState>({});
@@ -56,6 +56,7 @@ export function useBackupRestore(): BackupRestore {
     // Playback would overwrite the restored listening position.
     playback.stopPlayback();
     await replaceStoreEntries(snapshot.entriesByStore);
+    onRestored?.();
     return { isDone: true };
   }
 

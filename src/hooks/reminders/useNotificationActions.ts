@@ -29,6 +29,7 @@ export function useNotificationActions(): NotificationActions {
 
   async function ensurePermission(): Promise<boolean> {
     if (permission === 'granted') return true;
+    useNotificationStatusStore.setState({ hasRequestedPermission: true });
     const answer = await notifications.requestPermission();
     recordPermission(answer);
     return answer === 'granted';

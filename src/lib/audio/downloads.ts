@@ -60,6 +60,11 @@ export function sumSizeBytes(chapters: AudioChapter[]): number {
   return chapters.reduce((sum, { recording }) => sum + (recording?.sizeBytes ?? 0), 0);
 }
 
+/** Lists the books that have a published chapter, in reading order. */
+export function listRecordedBooks(catalog: AudioCatalog): number[] {
+  return BOOK_ORDER.filter((book) => listAudioChapters(book, {}, catalog).some(({ recording }) => recording));
+}
+
 /** Lists the books that have a downloaded chapter, in reading order. */
 export function listBookUsages(downloads: Downloads): BookUsage[] {
   return BOOK_ORDER.map((book) => {

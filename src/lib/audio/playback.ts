@@ -21,3 +21,9 @@ export type PlaybackItem = {
 };
 
 export type PlaybackFailure = 'downloadNeeded' | 'connectionNeeded' | 'notRecorded' | 'unplayable';
+
+/** Returns the likely cause of a player error on `item`. */
+export function getPlayerFailure(item: PlaybackItem | null, isOnline: boolean): PlaybackFailure {
+  const isStream = item?.uri.startsWith('http');
+  return isStream && !isOnline ? 'connectionNeeded' : 'unplayable';
+}

@@ -2,6 +2,7 @@ import { createPassphraseFormSchema } from './passphrase';
 
 const schema = createPassphraseFormSchema({
   tooShort: 'tooShort',
+  invisibleCharacter: 'invisibleCharacter',
   mismatch: 'mismatch',
   hintTooLong: 'hintTooLong',
   hintContainsPassphrase: 'hintContainsPassphrase',
@@ -16,7 +17,9 @@ function listProblems({ passphrase = 'أبانا الذي', confirmation = passp
 it.each([
   [{ passphrase: '' }, 'tooShort'],
   [{ passphrase: '1234567' }, 'tooShort'],
-  [{ passphrase: ' '.repeat(8) }, 'tooShort'],
+  [{ passphrase: ' '.repeat(8) }, 'invisibleCharacter'],
+  [{ passphrase: 'أبانا الذي ' }, 'invisibleCharacter'],
+  [{ passphrase: '\u200Fأبانا الذي' }, 'invisibleCharacter'],
   [{ confirmation: 'أبانا الذي ' }, 'mismatch'],
   [{ hint: 'ه'.repeat(101) }, 'hintTooLong'],
   [{ hint: 'هي أبانا الذي' }, 'hintContainsPassphrase'],

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
-export const MIN_PASSPHRASE_LENGTH = 8;
+const MIN_PASSPHRASE_LENGTH = 8;
 export const MAX_HINT_LENGTH = 100;
 
-export type PassphraseProblem = 'tooShort' | 'mismatch' | 'hintTooLong' | 'hintContainsPassphrase';
+/** A keyboard suggestion adds a trailing space and a paste adds direction marks. Neither is typed on restore. */
+const INVISIBLE_CHARACTER_PATTERN = /^\s|\s$|\p{Cf}/u;
+
+export type PassphraseProblem =
+  'tooShort' | 'invisibleCharacter' | 'mismatch' | 'hintTooLong' | 'hintContainsPassphrase';
 
 export type PassphraseForm = { passphrase: string; confirmation: string; hint: string };
 
@@ -18,10 +22,9 @@ export function createPassphraseFormSchema(
   const normalizedText = z.string().overwrite(normalizePassphrase);
   return z
     .object({
-      passphrase: normalizedText.refine(
-        (text) => text.trim().length >= MIN_PASSPHRASE_LENGTH,
-        messages.tooShort,
-      ),
+      passphrase: normalizedText
+        .min(MIN_PASSPHRASE_LENGTH, messages.tooShort)
+        .refine((text) => !INVISIBLE_CHARACTER_PATTERN.test(text), messages.invisibleCharacter),
       confirmation: normalizedText,
       hint: normalizedText.trim().max(MAX_HINT_LENGTH, messages.hintTooLong),
     })

@@ -1,7 +1,7 @@
 import { isEveryDay, listActiveWeekdays, type Reminder } from './reminder';
 
 /** Slots that reminders never take, so that the daily verse outlasts two weeks without a launch. */
-export const RESERVED_VERSE_SLOT_COUNT = 15;
+const RESERVED_VERSE_SLOT_COUNT = 15;
 
 export type SlotShortage = { requiredCount: number; availableCount: number };
 

@@ -1,5 +1,11 @@
 import { findAdjacentTarget } from '@/lib/audio/adjacentTarget';
-import type { PlaybackFailure, PlaybackItem, PlaybackSpeed, PlaybackTarget } from '@/lib/audio/playback';
+import {
+  getPlayerFailure,
+  type PlaybackFailure,
+  type PlaybackItem,
+  type PlaybackSpeed,
+  type PlaybackTarget,
+} from '@/lib/audio/playback';
 import { getChapterKey } from '@/lib/bible/annotations';
 import type { MediaServices } from '@/services/media';
 import {
@@ -60,8 +66,7 @@ export function createPlaybackController(dependencies: Dependencies): PlaybackCo
   function handlePlayerError(error: unknown): void {
     console.warn('playback failed', error);
     setState({ status: 'failed' });
-    const isStream = getState().item?.uri.startsWith('http');
-    reportFailure(isStream && !isOnline() ? 'connectionNeeded' : 'unplayable');
+    reportFailure(getPlayerFailure(getState().item, isOnline()));
   }
 
   function applySleepTimer(): void {

@@ -16,6 +16,8 @@ import { MessageState } from '@/components/ui/MessageState';
 import { audioStrings } from '@/constants/strings/audio';
 import { commonStrings } from '@/constants/strings/common';
 import { useOpenPassage } from '@/hooks/bible/useOpenPassage';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getPlayerFailure } from '@/lib/audio/playback';
 import { useMedia } from '@/providers/MediaProvider';
 import { usePlaybackStore } from '@/store/media/playback';
 
@@ -25,6 +27,7 @@ export function PlayerScreen(): ReactElement {
   const navigation = useNavigation();
   const openPassage = useOpenPassage();
   const { playback } = useMedia();
+  const isOnline = useIsOnline();
   const item = usePlaybackStore((state) => state.item);
   const hasFailed = usePlaybackStore(({ status }) => status === 'failed');
 
@@ -49,7 +52,7 @@ export function PlayerScreen(): ReactElement {
       {hasFailed && (
         <Banner
           tone="error"
-          message={audioStrings.playbackFailures.unplayable}
+          message={audioStrings.playbackFailures[getPlayerFailure(item, isOnline)]}
           action={{ label: commonStrings.retry, onPress: playback.togglePlayback }}
         />
       )}

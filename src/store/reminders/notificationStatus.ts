@@ -4,6 +4,8 @@ import type { NotificationPermission } from '@/services/reminders/notifications'
 type NotificationStatus = {
   /** Null until the platform has answered. */
   permission: NotificationPermission | null;
+  /** Since launch. `permission` cannot tell, because Android reports `denied` before the first request. */
+  hasRequestedPermission: boolean;
   /** Each increment schedules every notification again. */
   scheduleRevision: number;
   hasSchedulingFailed: boolean;
@@ -11,6 +13,7 @@ type NotificationStatus = {
 
 export const useNotificationStatusStore = create<NotificationStatus>(() => ({
   permission: null,
+  hasRequestedPermission: false,
   scheduleRevision: 0,
   hasSchedulingFailed: false,
 }));
