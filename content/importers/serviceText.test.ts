@@ -1,4 +1,4 @@
-import { applyCorrections, cleanServiceText } from './serviceText';
+import { cleanServiceText } from './serviceText';
 
 describe('cleanServiceText', () => {
   it.each([
@@ -10,17 +10,5 @@ describe('cleanServiceText', () => {
     ['اﻟﻤﺠد لـك', 'المجد لك'],
   ])('writes "%s" as "%s"', (text, expected) => {
     expect(cleanServiceText(text)).toBe(expected);
-  });
-});
-
-describe('applyCorrections', () => {
-  it('replaces a fault in nested strings', () => {
-    expect(applyCorrections([{ lines: ['تفصل يا رب'] }], { تفصل: 'تفضل' })).toEqual([
-      { lines: ['تفضل يا رب'] },
-    ]);
-  });
-
-  it('rejects a correction that matches nothing', () => {
-    expect(() => applyCorrections(['تفضل'], { تفصل: 'تفضل' })).toThrow('"تفصل"');
   });
 });

@@ -49,6 +49,18 @@ describe('the Tyndale notes', () => {
     expect(verseIds.size / 31_104).toBeCloseTo(0.97, 2);
   });
 
+  it.each([
+    ['40.24.15', '70.1.54-64'],
+    ['40.3.4', '73.48.10-11'],
+    ['18.2.7', '3.13.18-20'],
+  ])('link the note on %s to %s, which the source writes as `verse:chapter`', (passageId, citedPassageId) => {
+    const { blocks } = notes.find((note) => note.passageId === passageId);
+
+    expect(blocks.flatMap((block) => block.content)).toContainEqual(
+      expect.objectContaining({ passageId: citedPassageId }),
+    );
+  });
+
   it('are named as a work that is not Coptic', async () => {
     const { work } = await readCommentary(packReader, { book: 43, chapter: 4 });
 

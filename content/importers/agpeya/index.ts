@@ -9,7 +9,8 @@ import {
 import { type Block, demoteHeading } from '@/lib/text/blocks';
 import corrections from '../../data/agpeya/corrections.json';
 import type { PackImporter } from '../../packImporter';
-import { applyCorrections, cleanServiceText, createHeading } from '../serviceText';
+import { applyCorrections } from '../corrections';
+import { cleanServiceText, createHeading } from '../serviceText';
 import { queryDatabase } from '../sqlite';
 import { convertSection, convertSectionBody, type SectionRow } from './sections';
 

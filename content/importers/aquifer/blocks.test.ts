@@ -22,6 +22,25 @@ describe('references', () => {
     ]);
   });
 
+  it.each([
+    ['54:1–64', '١\u200F:٥٤–٦٤'],
+    ['1:8–8:10', '٨\u200F:١–١٠\u200F:٨'],
+    ['26:9–11', '٢٦\u200F:٩–١١'],
+    ['3:00', '٣\u200F:٠٠'],
+  ])('writes the unlinked "%s" as "%s" beside a `verse:chapter` label', (text, expectedText) => {
+    expect(convertParagraph(`${createAnchor('Isa7:14', 'إشعياء 14:7')} ${text}`)[1]).toBe(` ${expectedText}`);
+  });
+
+  it('keeps an unlinked reference beside a `chapter:verse` label', () => {
+    expect(convertParagraph(`${createAnchor('Isa7:14', 'إشعياء 7:14')} 17:8`)[1]).toBe(' ١٧\u200F:٨');
+  });
+
+  it('replaces a book name that differs from the target', () => {
+    expect(convertParagraph(createAnchor('Hab2:4', 'عب 2:4'))).toEqual([
+      { text: 'حبقوق ٢\u200F:٤', passageId: '35.2.4' },
+    ]);
+  });
+
   it('moves punctuation out of a label', () => {
     expect(convertParagraph(createAnchor('Num10:21', '(10: 21؛'))).toEqual([
       '(',

@@ -1,7 +1,10 @@
+import { getBookName } from '@/lib/bible/books';
 import { formatPassageId, type Passage } from '@/lib/bible/passage';
-import { formatReference } from '@/lib/bible/referenceFormat';
+import { parseReference } from '@/lib/bible/reference';
 import type { Inline } from '@/lib/text/blocks';
+import { formatLocation } from '../citations';
 import type { TextRun } from './html';
+import { isVerseWrittenFirst, swapNumberPairs } from './numberOrder';
 import { formatArticleText } from './typography';
 
 /** Splits a label into leading punctuation, its words and numbers, and trailing punctuation. */
@@ -20,7 +23,9 @@ export function convertRunsToInlines(runs: TextRun[]): Inline[] {
       inlines.push(inline);
     }
   }
+  const isVerseFirst = isVerseWrittenFirst(runs);
   return inlines
+    .map((inline) => (isVerseFirst && typeof inline === 'string' ? swapNumberPairs(inline) : inline))
     .map(breakAtBullets)
     .map(trimOuterInline)
     .filter((inline) => inline !== '');
@@ -52,7 +57,13 @@ function convertRun({ text, passages }: TextRun): Inline[] {
   return label ? [prefix, ...createLinks(label, passages), suffix] : [formattedText];
 }
 
-/** A label may be written `verse:chapter`, so its numbers are replaced with those of its targets. */
+/** Compares first words only, because the number of a book may be outside the label. */
+function namesAnotherBook(label: string, target: Passage): boolean {
+  const book = parseReference(label)?.book;
+  return book !== undefined && getBookName(book).split(' ')[0] !== getBookName(target.book).split(' ')[0];
+}
+
+/** A label may be written `verse:chapter` or name the wrong book, so its targets replace those parts. */
 function createLinks(label: string, passages: Passage[]): Inline[] {
   const location = LOCATION_PATTERN.exec(label);
   if (!location) return [{ text: label, passageId: formatPassageId(passages[0]) }];
@@ -60,8 +71,10 @@ function createLinks(label: string, passages: Passage[]): Inline[] {
   const leadingWords = label.slice(0, location.index);
   const links = passages.flatMap((passage, index): Inline[] => {
     const passageId = formatPassageId(passage);
-    const numbers = formatReference(passage).replace(/^\P{N}+/u, '');
-    return index === 0 ? [{ text: leadingWords + numbers, passageId }] : ['، ', { text: numbers, passageId }];
+    const numbers = formatLocation(passage);
+    if (index > 0) return ['، ', { text: numbers, passageId }];
+    const text = namesAnotherBook(label, passage) ? formatReference(passage) : leadingWords + numbers;
+    return [{ text, passageId }];
   });
   return [...links, label.slice(location.index + location[0].length)];
 }

@@ -1,12 +1,6 @@
 import { getVerseCount } from '@/lib/bible/books';
 import { createPassage, isValidPassage, type Passage, type VerseLocation } from '@/lib/bible/passage';
-
-/** The OSIS codes of books 1 to 73. */
-const OSIS_CODES =
-  `Gen Exod Lev Num Deut Josh Judg Ruth 1Sam 2Sam 1Kgs 2Kgs 1Chr 2Chr Ezra Neh Esth Job Ps Prov
-  Eccl Song Isa Jer Lam Ezek Dan Hos Joel Amos Obad Jonah Mic Nah Hab Zeph Hag Zech Mal Matt Mark Luke John Acts
-  Rom 1Cor 2Cor Gal Eph Phil Col 1Thess 2Thess 1Tim 2Tim Titus Phlm Heb Jas 1Pet 2Pet 1John 2John 3John Jude Rev
-  Bar Tob Jdt 1Macc 2Macc Wis Sir`.split(/\s+/);
+import { getBookByOsisCode } from '../osisCodes';
 
 /** The source numbers later books in another order than the app. */
 const LAST_NUMERIC_BOOK = 66;
@@ -29,9 +23,9 @@ export function parseNumericRange(startId: string, endId: string): Passage | nul
 }
 
 function parseOsisLocation(text: string): VerseLocation | null {
-  const match = /^(\d?[A-Za-z]+)(\d+):(\d+)$/.exec(text);
-  if (!match || !OSIS_CODES.includes(match[1])) return null;
-  return { book: OSIS_CODES.indexOf(match[1]) + 1, chapter: Number(match[2]), verse: Number(match[3]) };
+  const [, code = '', chapter, verse] = /^(\d?[A-Za-z]+)(\d+):(\d+)$/.exec(text) ?? [];
+  const book = getBookByOsisCode(code);
+  return book ? { book, chapter: Number(chapter), verse: Number(verse) } : null;
 }
 
 function parseNumericLocation(id: string): VerseLocation {

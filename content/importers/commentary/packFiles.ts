@@ -7,9 +7,8 @@ import {
   type CommentaryWork,
   getNoteFileName,
 } from '@/lib/commentary/commentaryPack';
-import type { Block } from '@/lib/text/blocks';
+import { type Block, demoteHeading } from '@/lib/text/blocks';
 import type { PackContent } from '../../packImporter';
-import { demoteHeadings } from '../headings';
 import { groupBySize } from '../sizeGroups';
 
 type ChapterNotes = { chapter: number; notes: CommentaryNote[] };
@@ -38,7 +37,7 @@ export function buildCommentaryPack(work: CommentaryWork, sourceNotes: Commentar
 function mergeNotes(notes: CommentaryNote[]): CommentaryNote[] {
   const blocksByPassageId = new Map<string, Block[]>();
   for (const note of notes) {
-    const blocks = demoteHeadings(note.blocks);
+    const blocks = note.blocks.map(demoteHeading);
     blocksByPassageId.set(note.passageId, [...(blocksByPassageId.get(note.passageId) ?? []), ...blocks]);
   }
   return [...blocksByPassageId].map(([passageId, blocks]) => ({ passageId, blocks }));

@@ -1,19 +1,11 @@
 import { getChapterCount, getVerseCount } from '@/lib/bible/books';
 import { createPassage, type Passage, type VerseLocation } from '@/lib/bible/passage';
-
-/** The OSIS codes of books 1 to 66. */
-const OSIS_CODES = `
-  Gen Exod Lev Num Deut Josh Judg Ruth 1Sam 2Sam 1Kgs 2Kgs 1Chr 2Chr Ezra Neh Esth Job Ps Prov Eccl Song
-  Isa Jer Lam Ezek Dan Hos Joel Amos Obad Jonah Mic Nah Hab Zeph Hag Zech Mal
-  Matt Mark Luke John Acts Rom 1Cor 2Cor Gal Eph Phil Col 1Thess 2Thess 1Tim 2Tim Titus Phlm
-  Heb Jas 1Pet 2Pet 1John 2John 3John Jude Rev`
-  .trim()
-  .split(/\s+/);
+import { getBookByOsisCode } from '../osisCodes';
 
 /** Parses an id such as `John.4.5`. */
 export function parseOsisVerse(osisId: string): VerseLocation {
   const [code, chapter, verse] = osisId.split('.');
-  const location = { book: OSIS_CODES.indexOf(code) + 1, chapter: Number(chapter), verse: Number(verse) };
+  const location = { book: getBookByOsisCode(code), chapter: Number(chapter), verse: Number(verse) };
   const verseExists = location.verse >= 1 && location.verse <= getVerseCount(location.book, location.chapter);
   if (!verseExists) throw new RangeError(`osisId must identify an existing verse, received "${osisId}"`);
   return location;

@@ -1,6 +1,6 @@
 import type { Definition, DictionaryEntry } from '@/lib/dictionary/dictionaryPack';
 import { createEntryKey } from '@/lib/dictionary/titleSearch';
-import { demoteHeadings } from '../headings';
+import { demoteHeading } from '@/lib/text/blocks';
 
 /** A definition with the titles that it links to. Without blocks, it is only a pointer to those titles. */
 export type Draft = Definition & { linkedTitles: string[] };
@@ -49,7 +49,7 @@ function hasText(draft: Draft): boolean {
 function mergeDefinitions(drafts: Draft[]): Definition[] {
   const definitions: Definition[] = [];
   for (const { source, title, blocks: draftBlocks } of drafts) {
-    const blocks = demoteHeadings(draftBlocks);
+    const blocks = draftBlocks.map(demoteHeading);
     const definition = definitions.find((other) => other.source === source && other.title === title);
     if (definition) definition.blocks.push(...blocks);
     else definitions.push({ source, title, blocks });

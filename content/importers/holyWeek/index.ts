@@ -1,7 +1,9 @@
 import { formatServiceTitle, type HolyWeekIndex } from '@/lib/liturgy/holyWeek';
 import { buildDocumentFiles, INDEX_FILE_NAME, type ServiceDocument } from '@/lib/liturgy/servicePacks';
 import { type DayRow, DAYS, LITANY, type Period, PERIODS } from '../../data/holyWeek/services';
+import spellings from '../../data/holyWeek/spellings.json';
 import type { PackImporter } from '../../packImporter';
+import { applyCorrections } from '../corrections';
 import { readPages } from './pages';
 import { loadPsalmBlocks, loadRevelationBlocks } from './scripture';
 import { convertPageBody, convertService } from './serviceBlocks';
@@ -46,10 +48,11 @@ export const importer: PackImporter = {
       blocks: pages.filter(({ number }) => number === litanyPageNumber).flatMap(convertPageBody),
     });
 
+    const correctedDocuments = applyCorrections(documents, spellings, { wholeWords: true });
     const index: HolyWeekIndex = { days: DAYS.map(summarizeDay), litany };
     return {
       recordCount: documents.length,
-      files: { [INDEX_FILE_NAME]: index, ...buildDocumentFiles(documents) },
+      files: { [INDEX_FILE_NAME]: index, ...buildDocumentFiles(correctedDocuments) },
     };
   },
 };

@@ -7,7 +7,7 @@ import {
   LINK_PAGE_NUMBERS,
   WRAPPED_PAGE_RANGE,
 } from '../../data/holyWeek/pages';
-import { applyCorrections } from '../serviceText';
+import { applyCorrections } from '../corrections';
 
 export type Page = {
   number: number;

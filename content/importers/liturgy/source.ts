@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { ServiceId } from '@/lib/liturgy/liturgyPack';
 import type { SpeakerRole } from '@/lib/text/blocks';
 import corrections from '../../data/liturgy/corrections.json';
-import { applyCorrections } from '../serviceText';
+import { applyCorrections } from '../corrections';
 
 export type SourceSpeaker = SpeakerRole | 'all';
 

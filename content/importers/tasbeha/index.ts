@@ -4,13 +4,8 @@ import { buildDocumentFiles, INDEX_FILE_NAME, type TasbehaSummary } from '@/lib/
 import type { Block } from '@/lib/text/blocks';
 import corrections from '../../data/tasbeha/corrections.json';
 import type { PackImporter } from '../../packImporter';
-import {
-  applyCorrections,
-  createHeading,
-  createParagraph,
-  createRubric,
-  createSubheading,
-} from '../serviceText';
+import { applyCorrections } from '../corrections';
+import { createHeading, createParagraph, createRubric, createSubheading } from '../serviceText';
 
 type Section = {
   id: string;
