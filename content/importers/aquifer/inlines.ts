@@ -1,6 +1,7 @@
 import { getBookName } from '@/lib/bible/books';
 import { formatPassageId, type Passage } from '@/lib/bible/passage';
 import { parseReference } from '@/lib/bible/reference';
+import { formatReference } from '@/lib/bible/referenceFormat';
 import type { Inline } from '@/lib/text/blocks';
 import { formatLocation } from '../citations';
 import type { TextRun } from './html';
