@@ -13,6 +13,9 @@ const SETTING_NAMES = [
 runCommand(async () => {
   await buildReleasePacks(PACKS_DIRECTORY);
   execFileSync('npx', ['expo', 'prebuild', '--clean', '--no-install'], { stdio: 'inherit' });
+  console.log(
+    'Compile android/ and ios/ before "npm run dev" or "npm run content:build", which rebuild excluded packs.',
+  );
 
   if (existsSync('.env')) process.loadEnvFile();
   const missingNames = SETTING_NAMES.filter((name) => !(name in process.env));

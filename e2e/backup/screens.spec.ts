@@ -5,7 +5,6 @@ import { auditScreens } from '../support/screenAudit';
 import { pickBackup, unlockBackup } from './backup';
 
 async function openFixture(page, passphrase) {
-  await openApp(page, '/backup?mode=restore');
   await pickBackup(page, FIXTURE_BYTES);
   await unlockBackup(page, passphrase);
 }
@@ -16,11 +15,14 @@ auditScreens({
     await getButton(page, 'إنشاء النسخة وحفظها').click();
     await expect(getVisibleText(page, 'اكتب ٨ أحرف على الأقل')).toBeVisible();
   },
-  async backupPassphrase(page) {
+  async onboardingRestore(page) {
+    await page.goto('/');
+    await getButton(page, 'لديّ نسخة احتياطية').click();
     await openFixture(page, 'عبارة خاطئة');
     await expect(getVisibleText(page, 'تعذّر فك تشفير')).toBeVisible();
   },
   async backupRestoreSheet(page) {
+    await openApp(page, '/backup?mode=restore');
     await openFixture(page, FIXTURE_PASSPHRASE);
     await expect(getVisibleText(page, 'نسخة الجمعة ٨ يناير ٢٠٢٧')).toBeVisible();
   },

@@ -5,7 +5,7 @@ import {
   createReminderEntries,
   createSixDayReminders,
 } from '../../dev/testing/reminderFixtures';
-import { getButton, openApp, seedStorage } from '../support/app';
+import { openApp, seedStorage } from '../support/app';
 import { auditScreens } from '../support/screenAudit';
 
 const REMINDERS = [

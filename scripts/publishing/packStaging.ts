@@ -1,7 +1,12 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { type ContentVersions, contentVersionSchema, getPackFileKey } from '@/lib/sync/contentVersion';
+import {
+  type ContentVersions,
+  contentVersionSchema,
+  getPackFileKey,
+  PACK_FILES_DIRECTORY,
+} from '@/lib/sync/contentVersion';
 import { readPackManifest } from '../../content/packDirectory';
 import { computeDigest, writeNestedFile } from './uploadDirectory';
 
@@ -9,6 +14,9 @@ const VERSIONS_FILE_NAME = 'contentVersions.json';
 
 /** Copies every built pack to `uploadDirectory`, and writes the versions that `content:publish` records. */
 export function stagePacks(packsDirectory: string, uploadDirectory: string): ContentVersions {
+  // An earlier run can have left the files of a pack that is now excluded.
+  rmSync(path.join(uploadDirectory, PACK_FILES_DIRECTORY), { recursive: true, force: true });
+
   const versions: ContentVersions = {};
   for (const [packName, entry] of Object.entries(readPackManifest(packsDirectory).packs)) {
     for (const file of entry.files) {

@@ -34,15 +34,14 @@ export function AudioBookCard({
   const failure = filterByState(chapters, 'failed').at(0)?.download?.failure;
   const remainingBytes = sumSizeBytes(chapters.filter(isDownloadable));
   const hasReadyChapters = readyChapters.length > 0;
+  const hasStarted = hasReadyChapters || queuedIds.length > 0;
+  const canDownload = canStream && remainingBytes > 0;
   const summary = audioStrings.formatDownloadedCount(
     readyChapters.length,
     chapters.length,
     sumSizeBytes(readyChapters),
   );
-  const formatDownloadLabel =
-    hasReadyChapters || queuedIds.length > 0
-      ? audioStrings.formatDownloadRest
-      : audioStrings.formatDownloadBook;
+  const formatDownloadLabel = hasStarted ? audioStrings.formatDownloadRest : audioStrings.formatDownloadBook;
 
   return (
     <Card paddingTop={8} gap={10}>
@@ -50,12 +49,16 @@ export function AudioBookCard({
         <AudioBookPicker book={book} onSelect={onSelectBook} />
         {hasReadyChapters && <IconButton icon={Trash} label={audioStrings.deleteBook} onPress={onDelete} />}
       </XStack>
-      <ProgressBar label={summary} fraction={readyChapters.length / chapters.length} />
-      <AppText variant="small" color="secondaryText">
-        {hasReadyChapters ? summary : audioStrings.nothingDownloaded}
-      </AppText>
+      {(hasStarted || canDownload) && (
+        <>
+          <ProgressBar label={summary} fraction={readyChapters.length / chapters.length} />
+          <AppText variant="small" color="secondaryText">
+            {hasReadyChapters ? summary : audioStrings.nothingDownloaded}
+          </AppText>
+        </>
+      )}
       {failure && <Banner tone="error" message={audioStrings.transferFailures[failure]} />}
-      {canStream && remainingBytes > 0 && (
+      {canDownload && (
         <Button
           icon={Download}
           label={formatDownloadLabel(remainingBytes)}

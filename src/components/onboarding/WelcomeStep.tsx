@@ -2,6 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { DailyVerseGroup } from '@/components/reminders/DailyVerseGroup';
+import { ExactAlarmGroup } from '@/components/reminders/ExactAlarmGroup';
 import { FontControls } from '@/components/settings/FontControls';
 import { FontPreview } from '@/components/settings/FontPreview';
 import { ThemeControl } from '@/components/settings/ThemeControl';
@@ -11,10 +12,12 @@ import { commonStrings } from '@/constants/strings/common';
 import { notificationStrings } from '@/constants/strings/notifications';
 import { settingsStrings } from '@/constants/strings/settings';
 import { useOnboardingCompletion } from '@/hooks/onboarding/useOnboardingCompletion';
+import { useNotificationPreferences } from '@/store/reminders/preferences';
 
 const strings = settingsStrings.onboarding;
 
 export function WelcomeStep({ onRestore }: { onRestore(): void }): ReactElement {
+  const { verseTime } = useNotificationPreferences();
   const { willRequestPermission, completeOnboarding } = useOnboardingCompletion();
   const footer = (
     <YStack>
@@ -37,6 +40,7 @@ export function WelcomeStep({ onRestore }: { onRestore(): void }): ReactElement 
         </AppText>
       </YStack>
       <DailyVerseGroup />
+      {verseTime !== null && <ExactAlarmGroup />}
       <FontPreview />
       <FontControls />
       <ThemeControl />

@@ -17,7 +17,7 @@ export const audioStrings = {
   noRecordingsHint: 'ستجدها هنا متى نُشرت، دون حاجة إلى تحديث التطبيق.',
   bookNotRecorded: 'لم يُسجَّل هذا السفر بعد',
   bookNotRecordedHint: 'اختر سفرًا آخر لتستمع إليه.',
-  offline: 'أنت غير متصل. يمكنك سماع ما نزّلته من قبل.',
+  offline: 'أنت غير متصل. اسمع ما نزّلته.',
   catalogFailed: 'تعذّر تحميل قائمة التسجيلات.',
   continueListening: 'تابع الاستماع',
   listenToChapter: 'استمع إلى الأصحاح',
@@ -51,7 +51,7 @@ export const audioStrings = {
     storage: 'المساحة غير كافية',
   } satisfies Record<TransferFailure, string>,
   playbackFailures: {
-    downloadNeeded,
+    downloadNeeded: `${downloadNeeded} للاستماع دون إنترنت`,
     connectionNeeded: commonStrings.connectionNeeded,
     notRecorded: 'لم يُنشر تسجيل لهذا الأصحاح بعد',
     unplayable: 'تعذّر تشغيل التسجيل',

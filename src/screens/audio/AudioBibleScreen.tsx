@@ -23,15 +23,18 @@ import { audioDownloadsStore } from '@/store/media/audioDownloads';
 import { listeningPositionStore } from '@/store/media/playback';
 import { useStoredEntries } from '@/store/persistence';
 
-function getRecentBook(): number {
-  const passageId = listeningPositionStore.getValue()?.chapterId ?? biblePositionStore.getValue();
+/** The book last heard, or else one with downloads, or else the book last read. */
+function getDefaultBook(): number {
+  const downloadedChapterId = Object.keys(audioDownloadsStore.state.getState()).at(-1);
+  const passageId =
+    listeningPositionStore.getValue()?.chapterId ?? downloadedChapterId ?? biblePositionStore.getValue();
   return parsePassageIdOrThrow(passageId).book;
 }
 
 export function AudioBibleScreen({ route }: StaticScreenProps<{ book?: string } | undefined>): ReactElement {
   const navigation = useNavigation();
-  const [recentBook] = useState(getRecentBook);
-  const initialBook = Number(route.params?.book ?? recentBook);
+  const [defaultBook] = useState(getDefaultBook);
+  const initialBook = Number(route.params?.book ?? defaultBook);
   if (getChapterCount(initialBook) === 0) return <NotFoundScreen />;
 
   return (
@@ -51,6 +54,7 @@ export function AudioBibleScreen({ route }: StaticScreenProps<{ book?: string } 
 }
 
 function AudioBibleContent({ initialBook }: { initialBook: number }): ReactElement {
+  const navigation = useNavigation();
   const [book, setBook] = useState(initialBook);
   const isOnline = useIsOnline();
   const { data: catalog, isLoading, isLoadingError, refetch } = useAudioCatalog();
@@ -72,7 +76,14 @@ function AudioBibleContent({ initialBook }: { initialBook: number }): ReactEleme
 
   return (
     <AudioChapterList book={book} catalog={catalog} onSelectBook={setBook}>
-      {!isOnline && <Banner tone="warning" icon={WifiOff} message={audioStrings.offline} />}
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon={WifiOff}
+          message={audioStrings.offline}
+          action={{ label: audioStrings.storage.title, onPress: () => navigation.navigate('AudioDownloads') }}
+        />
+      )}
       {isOnline && isLoadingError && (
         <Banner
           tone="warning"
