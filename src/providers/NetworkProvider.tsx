@@ -1,18 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged } from 'firebase/auth';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { usePushMessages } from '@/hooks/inbox/usePushMessages';
 import { FirebaseContext } from '@/hooks/network/useFirebase';
+import { useHasFirstScreenLoaded } from '@/hooks/useHasFirstScreenLoaded';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { FirebaseClients } from '@/services/network/firebase';
 import { moveGuestDrafts } from '@/store/network/drafts';
 import { createCachePersister, openAccountCache } from '@/store/network/queryCache';
 import { sessionStore, useUid } from '@/store/network/session';
 import { useServices } from './ServicesProvider';
-
-/** Loading the SDK blocks the JavaScript thread, so it waits until the first screen has its content. */
-const FIREBASE_LOAD_DELAY_MS = 500;
 
 /** Loads Firebase, follows the signed-in account, and keeps that account's query cache in storage. */
 export function NetworkProvider({ children }: { children: ReactNode }): ReactElement {
@@ -21,13 +18,20 @@ export function NetworkProvider({ children }: { children: ReactNode }): ReactEle
   const queryClient = useQueryClient();
   const uid = useUid();
   const isOnline = useIsOnline();
-  const [firebase, setFirebase] = useState<FirebaseClients | null>();
+  const hasFirstScreenLoaded = useHasFirstScreenLoaded();
+  const [isFirebaseRequested, setIsFirebaseRequested] = useState(false);
   const [persister] = useState(() => createCachePersister(keyValueStorage));
 
-  useEffect(() => {
-    const timer = setTimeout(() => setFirebase(getFirebase()), FIREBASE_LOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [getFirebase]);
+  // Loading the SDK blocks the JavaScript thread, so only a screen that needs the server starts it early.
+  const shouldLoadFirebase = isFirebaseRequested || hasFirstScreenLoaded;
+  const loader = useMemo(
+    () => ({
+      firebase: shouldLoadFirebase ? getFirebase() : undefined,
+      requestFirebase: () => setIsFirebaseRequested(true),
+    }),
+    [shouldLoadFirebase, getFirebase],
+  );
+  const { firebase } = loader;
 
   useEffect(() => {
     if (!firebase) return;
@@ -50,5 +54,5 @@ export function NetworkProvider({ children }: { children: ReactNode }): ReactEle
 
   usePushMessages(firebase !== undefined && isOnline);
 
-  return <FirebaseContext value={firebase}>{children}</FirebaseContext>;
+  return <FirebaseContext value={loader}>{children}</FirebaseContext>;
 }

@@ -5,8 +5,10 @@ import { watchFeastNews } from '@/repository/firestore/messages';
 
 /** The news of the days from `startDate` through `endDate`, or none without a connection. */
 export function useFeastNews(startDate: IsoDate, endDate: IsoDate): FeastNews[] {
-  const { data = [], isOffline } = useLiveQuery(['feastNews', startDate, endDate], (firestore) =>
-    watchFeastNews(firestore, startDate, endDate),
+  const { data = [], isOffline } = useLiveQuery(
+    ['feastNews', startDate, endDate],
+    (firestore) => watchFeastNews(firestore, startDate, endDate),
+    { isDeferred: true },
   );
   return isOffline ? [] : data;
 }

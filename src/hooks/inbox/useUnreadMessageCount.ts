@@ -8,6 +8,7 @@ export function useUnreadMessageCount(): number {
   const readIds = useStoredValue(readMessageIdsStore);
   const { data: messages = [] } = useLiveQuery(['latestMessages'], watchLatestMessages, {
     isPersisted: true,
+    isDeferred: true,
   });
   return messages.filter(({ id }) => !readIds.includes(id)).length;
 }

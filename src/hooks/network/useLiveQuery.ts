@@ -22,11 +22,13 @@ export type LiveQuery<T> = {
 };
 
 /** Returns null when there is nothing to subscribe to, as for a guest in a member's query. */
-export type SourceFactory<T> = (firestore: Firestore, uid: string | null) => LiveSource<T> | null;
+type SourceFactory<T> = (firestore: Firestore, uid: string | null) => LiveSource<T> | null;
 
 export type LiveQueryOptions<T> = {
   /** Keeps the data across restarts, for use offline. */
   isPersisted?: boolean;
+  /** The screen works without this data, so the query does not load Firebase during launch. */
+  isDeferred?: boolean;
   /** A change subscribes again and keeps the current data meanwhile. */
   sourceVersion?: unknown;
   /** Runs for each delivery, before it replaces the cached data. */
@@ -40,10 +42,10 @@ export type LiveQueryOptions<T> = {
 export function useLiveQuery<T>(
   key: unknown[],
   createSource: SourceFactory<T>,
-  { isPersisted = false, sourceVersion, onData }: LiveQueryOptions<T> = {},
+  { isPersisted = false, isDeferred, sourceVersion, onData }: LiveQueryOptions<T> = {},
 ): LiveQuery<T> {
   const queryClient = useQueryClient();
-  const firebase = useFirebase();
+  const firebase = useFirebase({ isDeferred });
   const uid = useUid();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
