@@ -42,6 +42,7 @@ const FIELD_ERRORS: Partial<Record<FieldErrorCode, string>> = {
 
 export const networkStrings = {
   offlineHint: 'تظهر هذه الصفحة حين يعود الاتصال.',
+  showNewItems: 'عرض الجديد',
   draftRestored: 'هذه مسودة لم تُرسل بعد.',
   discardDraft: 'حذف المسودة',
 };
