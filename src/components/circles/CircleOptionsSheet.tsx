@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { circlesStrings } from '@/constants/strings/circles';
 import { useCloseScreen } from '@/hooks/network/useCloseScreen';
 import { callFunction } from '@/repository/firestore/writes';
-import { clearCircleCache } from '@/store/network/queryCache';
+import { clearCircleCache } from '@/store/network/cachedContent';
 import { useUid } from '@/store/network/session';
 
 type CircleOptionsSheetProps = { circleId: string; isOwner: boolean; onClose(): void };

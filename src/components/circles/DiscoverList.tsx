@@ -15,7 +15,7 @@ export function DiscoverList(): ReactElement {
   const joinedIds = useJoinedCircleIds();
 
   function renderAction(circleId: string): ReactElement {
-    if (!joinedIds?.includes(circleId)) return <JoinButton key={circleId} circleId={circleId} />;
+    if (!joinedIds.includes(circleId)) return <JoinButton key={circleId} circleId={circleId} />;
     return (
       <XStack>
         <Badge tone="success" icon={Check} label={circlesStrings.member} />

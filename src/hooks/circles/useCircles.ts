@@ -11,7 +11,7 @@ import {
   watchMembers,
   watchPublicCircles,
 } from '@/repository/firestore/circles';
-import { clearCircleCache } from '@/store/network/queryCache';
+import { clearCircleCache } from '@/store/network/cachedContent';
 import { useUid } from '@/store/network/session';
 
 export function useCircle(circleId: string | null): LiveQuery<Circle | null> {

@@ -4,7 +4,7 @@ import { useMemberQuery } from '@/hooks/network/useMemberQuery';
 import { type PagedQuery, usePagedQuery } from '@/hooks/network/usePagedQuery';
 import type { PrayerRequest, RequestComment, RequestUpdate } from '@/lib/network/records';
 import { watchComments, watchIsAuthor, watchRequest, watchUpdates } from '@/repository/firestore/requests';
-import { findCachedRequest } from '@/store/network/queryCache';
+import { findCachedRequest, removeFeedItems } from '@/store/network/cachedContent';
 import { useUid } from '@/store/network/session';
 import { useWithoutBlockedAuthors } from './useBlockedUsers';
 
@@ -14,7 +14,15 @@ export type RequestQuery = LiveQuery<PrayerRequest | null>;
 export function useRequest(requestId: string): RequestQuery {
   const queryClient = useQueryClient();
   const uid = useUid();
-  const query = useLiveQuery(['request', requestId], (firestore) => watchRequest(firestore, requestId));
+  const query = useLiveQuery(
+    ['request', requestId, 'document'],
+    (firestore) => watchRequest(firestore, requestId),
+    {
+      onData(request) {
+        if (!request) removeFeedItems(queryClient, uid, ({ id }) => id === requestId);
+      },
+    },
+  );
   return query.data === undefined
     ? { ...query, data: findCachedRequest(queryClient, uid, requestId) }
     : query;

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/fakeKeyValueStorage';
-import { clearCircleCache, createCachePersister, getServerQueryKey, openAccountCache } from './queryCache';
+import { createCachePersister, getServerQueryKey, openAccountCache } from './queryCache';
 
 const FEED_KEY = getServerQueryKey('mina', ['feed', 'circles']);
 const PRIVATE_FEED = { items: [{ id: 'secret', circleId: 'family', isPublic: false }], nextCursor: null };
@@ -91,6 +91,7 @@ it('keeps the feeds of 35 busy circles within one Android row', async () => {
 
 it('replaces an unreadable cache', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(console, 'error').mockImplementation();
   const storage = createFakeKeyValueStorage();
   storage.rows.set('queryCache', '{"trunc');
 
@@ -100,10 +101,23 @@ it('replaces an unreadable cache', async () => {
   expect(JSON.parse(storage.rows.get('queryCache')).clientState.queries).toEqual([]);
 });
 
-it('erases the private requests of a circle that was left', async () => {
-  const { queryClient } = await launchWithFeed();
+it('restores a feed that is a month old', async () => {
+  const { storage } = await launchWithFeed();
+  await flushThrottledWrites();
+  jest.setSystemTime(Date.now() + 30 * 24 * 3_600_000);
 
-  clearCircleCache(queryClient, 'mina', 'family');
+  const { queryClient } = await launchApp(storage, 'mina');
 
-  expect(queryClient.getQueryData(FEED_KEY).items).toEqual([]);
+  expect(queryClient.getQueryData(FEED_KEY)).toEqual(PRIVATE_FEED);
+});
+
+it('writes nothing when a query that is not persisted changes', async () => {
+  const { storage, queryClient } = await launchWithFeed();
+  await flushThrottledWrites();
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  queryClient.setQueryData(['pack', 'bible'], 'chapter');
+  await flushThrottledWrites();
+
+  expect(setItem).not.toHaveBeenCalled();
 });

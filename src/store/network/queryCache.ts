@@ -1,9 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { dehydrate, hydrate, matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import type { Unsubscribe } from '@/lib/network/liveSource';
-import type { PagedList } from '@/lib/network/paging';
-import type { Circle, FeedItem } from '@/lib/network/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const SERVER_QUERY_KEY = 'server';
@@ -52,18 +55,15 @@ export async function openAccountCache(
   const isPersisted = (query: Query): boolean => query.meta?.isPersisted === true && isOwnQuery(query);
   const shouldDehydrateQuery = (query: Query): boolean =>
     isPersisted(query) && query.state.data !== undefined;
-  const buster = `${CACHE_FORMAT_VERSION}/${uid}`;
+  const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}/${uid}` };
 
   function saveCache(): void {
-    const clientState = dehydrate(queryClient, { shouldDehydrateQuery });
-    void persister.persistClient({ buster, timestamp: Date.now(), clientState });
+    void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
   }
 
   try {
-    const cache = await persister.restoreClient();
-    if (cache?.buster === buster) {
-      hydrate(queryClient, cache.clientState, { defaultOptions: { queries: { gcTime: Infinity } } });
-    }
+    const hydrateOptions = { defaultOptions: { queries: { gcTime: Infinity } } };
+    await persistQueryClientRestore({ ...options, maxAge: Infinity, hydrateOptions });
   } catch (error) {
     console.warn('the stored query cache is unreadable and will be replaced', error);
   }
@@ -71,31 +71,9 @@ export async function openAccountCache(
 
   // This overwrites the previous account's row, and replaces a throttled write of it that is still waiting.
   saveCache();
+
+  // `persistQueryClientSubscribe` would also rewrite the row after every read of a content pack.
   return queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (type === 'updated' && isPersisted(query)) saveCache();
   });
-}
-
-/** Erases what only a member of the circle could read. */
-export function clearCircleCache(queryClient: QueryClient, uid: string | null, circleId: string): void {
-  queryClient.removeQueries({ queryKey: getServerQueryKey(uid, ['circle', circleId, 'members']) });
-  queryClient.setQueryData<Circle | null>(getServerQueryKey(uid, ['circle', circleId]), (circle) =>
-    circle?.visibility === 'private' ? null : circle,
-  );
-  queryClient.setQueriesData<PagedList<FeedItem>>(
-    { queryKey: getServerQueryKey(uid, ['feed']) },
-    (feed) =>
-      feed && { ...feed, items: feed.items.filter((item) => item.isPublic || item.circleId !== circleId) },
-  );
-}
-
-export function findCachedRequest(
-  queryClient: QueryClient,
-  uid: string | null,
-  requestId: string,
-): FeedItem | undefined {
-  const feeds = queryClient.getQueriesData<PagedList<FeedItem>>({
-    queryKey: getServerQueryKey(uid, ['feed']),
-  });
-  return feeds.flatMap(([, feed]) => feed?.items ?? []).find(({ id }) => id === requestId);
 }
