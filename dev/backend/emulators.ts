@@ -4,12 +4,11 @@ import { openSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import type { DevAddress } from '../address';
+import { type DevAddress, LOOPBACK_HOST } from '../address';
 import type { RunningServer } from '../servers/httpServer';
 import { createEmulatorDirectory } from './emulatorDirectory';
 import { DEV_PROJECT_ID } from './project';
 
-const CLI_OPTIONS = ['--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID];
 const READY_LINE = 'ready';
 const POLL_INTERVAL_MS = 200;
 
@@ -18,11 +17,22 @@ const KEEP_ALIVE_SCRIPT = `node -e "console.log('${READY_LINE}'); process.stdin.
 
 const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
-  // The emulator starts a Node process for each simultaneous call of each function, up to 50 by default.
+  // Without `--inspect-functions`, each simultaneous call starts a Node process, up to 50 by default.
   FUNCTIONS_EMULATOR_PARALLEL: '2',
   // In seconds. Loading the functions can take longer than the default of 10 on a busy computer.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // Firestore runs for minutes, so the JVM's optimizing compiler costs more CPU time than it saves.
+  JDK_JAVA_OPTIONS: '-XX:TieredStopAtLevel=1',
 };
+
+/**
+ * `--inspect-functions` runs all functions in one process, in sequence, which saves a cold start for each.
+ * It also opens a debugger port on `host`, so it is never used on a network address.
+ */
+function getCliOptions({ host }: DevAddress): string[] {
+  const options = ['--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID];
+  return host === LOOPBACK_HOST ? ['--inspect-functions', ...options] : options;
+}
 
 async function waitUntilReady(cli: ChildProcess, logPath: string): Promise<void> {
   while (cli.exitCode === null && cli.signalCode === null) {
@@ -39,7 +49,7 @@ export async function startEmulators(address: DevAddress): Promise<RunningServer
 
   // A broken output pipe or a second Ctrl+C would make the CLI exit and leave Firestore running.
   const logDescriptor = openSync(logPath, 'a');
-  const cli = spawn('firebase', ['emulators:exec', ...CLI_OPTIONS, KEEP_ALIVE_SCRIPT], {
+  const cli = spawn('firebase', ['emulators:exec', ...getCliOptions(address), KEEP_ALIVE_SCRIPT], {
     cwd: directory,
     env: { ...process.env, ...CLI_ENVIRONMENT },
     stdio: ['pipe', logDescriptor, logDescriptor],

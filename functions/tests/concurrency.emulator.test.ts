@@ -27,10 +27,9 @@ import {
   readDocument,
   readRequest,
   setRateLimitUses,
-  waitUntil,
 } from './support/database';
 
-/** Runs the function in this process, because the emulator would queue the calls two at a time. */
+/** Runs the function in this process, because the emulator would run the calls in sequence. */
 function runCallable(callable, { uid }, data, ipAddress = '192.0.2.1') {
   return callable.run({ data, auth: { uid }, rawRequest: { headers: { 'x-forwarded-for': ipAddress } } });
 }
@@ -69,15 +68,15 @@ it('creates 5 of 20 simultaneous posts by one member', async () => {
 it('counts 50 simultaneous reactions exactly', async () => {
   const requestId = await insertRequest(author);
   await Promise.all(users.map((user, index) => setReaction(user, requestId, index < 30 ? '🙏' : '❤️')));
+  // These run at once, beside the emulator's own events, which arrive in sequence.
+  await Promise.all(users.map(({ uid }) => countReaction.run({ params: { requestId, uid } })));
 
-  await waitUntil(async () => {
-    expect((await readRequest(requestId)).reactionCounts).toEqual({
-      '🙏': 30,
-      '❤️': 20,
-      '😢': 0,
-      '🕊️': 0,
-      '✨': 0,
-    });
+  expect((await readRequest(requestId)).reactionCounts).toEqual({
+    '🙏': 30,
+    '❤️': 20,
+    '😢': 0,
+    '🕊️': 0,
+    '✨': 0,
   });
 });
 

@@ -4,6 +4,7 @@ import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { getAuth, signInWithCustomToken } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { restartConnection } from '@/services/network/snapshots';
 import { UNIT_TEST_ADDRESS } from '../../../dev/environment';
 import { connectToEmulators, EMULATOR_APP_OPTIONS } from '../../../dev/fakes/network/emulatorConnection';
 import {
@@ -17,7 +18,9 @@ import { markCircleSeen, setCircleText, watchCircleList } from './circles';
 import { watchFollowingFeed, watchJoinedCirclesFeed, watchOwnFeed } from './feeds';
 import { setFollowing } from './follows';
 
-afterAll(() => Promise.all(getApps().map(deleteApp)));
+const RECONNECT_INTERVAL_MS = 10_000;
+
+afterEach(() => Promise.all(getApps().map(deleteApp)));
 
 async function createMember() {
   const account = await insertAccount();
@@ -28,11 +31,20 @@ async function createMember() {
   return { ...account, firestore: clients.firestore };
 }
 
+/** The emulator can corrupt a stream with many listeners, and the SDK then backs off for about a minute. */
+function restartConnections() {
+  return Promise.all(getApps().map((app) => restartConnection(getFirestore(app))));
+}
+
 function readFirstDelivery(source) {
+  const reconnectTimer = setInterval(restartConnections, RECONNECT_INTERVAL_MS);
   let unsubscribe;
   return new Promise((onData, onError) => {
     unsubscribe = source({ onData, onError, onStale() {} });
-  }).finally(() => unsubscribe());
+  }).finally(() => {
+    clearInterval(reconnectTimer);
+    unsubscribe();
+  });
 }
 
 function getIds({ items }) {
