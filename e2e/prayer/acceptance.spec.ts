@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createUniqueText, database, insertAccount, insertCircle } from './backend';
-import { clickButtons, fillRequest, getField, signInByMail, test } from './pages';
+import { clickButtons, fillRequest, getField, openAppAs, signInByMail, test } from './pages';
 import { recordFirestorePayloads } from './traffic';
 
 test('acceptance 7: another member sees an anonymous request without its author', async ({
@@ -18,9 +18,7 @@ test('acceptance 7: another member sees an anonymous request without its author'
   await page.getByRole('switch', { name: 'انشر دون اسمي' }).click();
   await getButton(page, 'نشر الطلب').click();
   await signInByMail(page, author.email);
-  await openApp(readerPage, '/prayer');
-  await getButton(readerPage, 'اطلب صلاة').click();
-  await signInByMail(readerPage, reader.email);
+  await openAppAs(readerPage, reader, '/prayer');
   await getButton(page, 'نشر الطلب').click();
 
   await expect(getButton(readerPage, `${title}، مجهول`)).toBeInViewport();
@@ -32,33 +30,29 @@ test('acceptance 7: another member sees an anonymous request without its author'
   expect(payloads).not.toContain(author.displayName);
 });
 
-async function joinByLink(page, inviteCode) {
-  await openApp(page, `/circles/join?code=${inviteCode}`);
-  await getButton(page, 'انضمام').click();
-  await signInByMail(page, (await insertAccount('مريم')).email);
-  await getButton(page, 'انضمام').click();
-}
-
 test('acceptance 8: an invite code admits a member until the owner regenerates it', async ({
   page,
   createDevice,
 }) => {
   test.slow();
-  await openApp(page, '/circles/new');
+  await openAppAs(page, await insertAccount('مينا'), '/circles/new');
   await getField(page, 'اسم المجموعة').fill('أسرة مارمرقس');
   await getButton(page, 'إنشاء المجموعة').click();
-  await signInByMail(page, (await insertAccount('مينا')).email);
-  await getButton(page, 'إنشاء المجموعة').click();
   const inviteCode = await page.getByTestId('invite-code').innerText();
+  const invitePath = `/circles/join?code=${inviteCode}`;
 
   const memberPage = await createDevice();
-  await joinByLink(memberPage, inviteCode);
+  await openApp(memberPage, invitePath);
+  await getButton(memberPage, 'انضمام').click();
+  await signInByMail(memberPage, (await insertAccount('مريم')).email);
+  await getButton(memberPage, 'انضمام').click();
   await expect(getVisibleText(memberPage, 'خاصة، عضوان')).toBeVisible();
 
   await clickButtons(page, 'تغيير الرمز', 'نعم، غيّر الرمز');
   await expect(page.getByTestId('invite-code')).not.toHaveText(inviteCode);
   const latePage = await createDevice();
-  await joinByLink(latePage, inviteCode);
+  await openAppAs(latePage, await insertAccount('سامح'), invitePath);
+  await getButton(latePage, 'انضمام').click();
   await expect(getVisibleText(latePage, 'هذا الرمز غير صحيح أو تغيّر')).toBeVisible();
 });
 
