@@ -7,7 +7,7 @@ import type { RateLimitDocument } from './serverDocuments';
 import { hashText } from './tokens';
 
 /** The limits per network are generous, because a church's Wi-Fi or a mobile carrier shares one address. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   requestsPerUser: { maxUseCount: MAX_REQUESTS_PER_DAY, windowMs: millisecondsInDay },
   updatesPerUser: { maxUseCount: 30, windowMs: millisecondsInDay },
   commentsPerUser: { maxUseCount: 60, windowMs: millisecondsInHour },

@@ -128,7 +128,7 @@ export const prayerStrings = {
       formatCount(count, { one: 'بلاغ واحد', two: 'بلاغان', few: 'بلاغات', many: 'بلاغًا', other: 'بلاغ' }),
     removal: {
       title: 'إزالة المحتوى',
-      message: 'لن يراه الأعضاء بعد الآن، وتُغلق كل بلاغاته.',
+      message: 'يُحذف المحتوى مع كل بلاغاته، ولا يمكن استرجاعه.',
       confirmLabel: 'نعم، أزِله',
       successMessage: 'أُزيل المحتوى',
     },

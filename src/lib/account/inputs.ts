@@ -3,7 +3,7 @@ import { createRequiredTextSchema } from '../backend/fields';
 import { cleanArabicText, normalizeSearchText } from '../search/normalization';
 
 export const DISPLAY_NAME_MAX_LENGTH = 40;
-export const EMAIL_MAX_LENGTH = 254;
+const EMAIL_MAX_LENGTH = 254;
 export const SIGN_IN_CODE_LENGTH = 6;
 
 /** The label of anonymous authors. A member with this name could pass for the author of a request. */

@@ -7,11 +7,11 @@ export const CIRCLE_DESCRIPTION_MAX_LENGTH = 300;
 /** The rules read one membership per circle in a query, and may read at most ten documents. */
 export const MAX_CIRCLES_PER_QUERY = 10;
 
-export const CIRCLE_VISIBILITIES = ['private', 'public'] as const;
+const CIRCLE_VISIBILITIES = ['private', 'public'] as const;
 
 export type CircleVisibility = (typeof CIRCLE_VISIBILITIES)[number];
 
-export const circleTextSchema = z.object({
+const circleTextSchema = z.object({
   name: createRequiredTextSchema(CIRCLE_NAME_MAX_LENGTH),
   description: createTextSchema(CIRCLE_DESCRIPTION_MAX_LENGTH),
 });

@@ -15,7 +15,6 @@ export const MODERATION_DECISIONS = ['restore', 'remove'] as const;
 
 export type ReactionEmoji = (typeof REACTION_EMOJIS)[number];
 export type ReportReason = (typeof REPORT_REASONS)[number];
-export type ModerationDecision = (typeof MODERATION_DECISIONS)[number];
 
 export const requestTextSchema = z.object({
   title: createRequiredTextSchema(REQUEST_TITLE_MAX_LENGTH),
