@@ -55,12 +55,14 @@ test('the Liturgy renders only the text near the screen', async ({ page }) => {
   expect(await page.getByTestId('document').locator('[dir="auto"]').count()).toBeLessThan(80);
 });
 
-test('another fraction replaces the text in the page', async ({ page }) => {
+test('a selected fraction stays in the page after a restart', async ({ page }) => {
   await openApp(page, '/liturgy/basil?date=2026-10-18');
   await jumpToSection(page, 'صلاة القسمة');
-
   await getButton(page, 'تغيير: قسمة القداس الباسيلي').click();
   await page.getByRole('radio', { name: 'القسمة الوجيزة' }).click();
+  await expect(getButton(page, 'تغيير: القسمة الوجيزة')).toBeInViewport();
+
+  await page.reload();
 
   await expect(page.getByTestId('document').getByText(/^يا الله الذى أنعم علينا/)).toBeInViewport();
   await expectSectionAtTop(page, 'صلاة القسمة');

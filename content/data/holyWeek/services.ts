@@ -10,10 +10,6 @@ export type DayRow = {
   daytime: { title: string; services: ServiceRow[] };
 };
 
-export const PERIODS = ['eve', 'daytime'] as const;
-
-export type Period = (typeof PERIODS)[number];
-
 const HOURS: [id: string, title: string][] = [
   ['1', 'الساعة الأولى'],
   ['3', 'الساعة الثالثة'],

@@ -1,6 +1,6 @@
-import { formatServiceTitle, type HolyWeekIndex } from '@/lib/liturgy/holyWeek';
+import { formatServiceTitle, type HolyWeekIndex, type Period, PERIODS } from '@/lib/liturgy/holyWeek';
 import { buildDocumentFiles, INDEX_FILE_NAME, type ServiceDocument } from '@/lib/liturgy/servicePacks';
-import { type DayRow, DAYS, LITANY, type Period, PERIODS } from '../../data/holyWeek/services';
+import { type DayRow, DAYS, LITANY } from '../../data/holyWeek/services';
 import spellings from '../../data/holyWeek/spellings.json';
 import type { PackImporter } from '../../packImporter';
 import { applyCorrections } from '../corrections';
@@ -63,6 +63,7 @@ function getDocumentId(day: DayRow, period: Period, serviceId: string): string {
 
 function summarizeDay(day: DayRow): HolyWeekIndex['days'][number] {
   const periods = PERIODS.map((period) => ({
+    id: period,
     title: day[period].title,
     services: day[period].services.map(([, id, title]) => ({ id: getDocumentId(day, period, id), title })),
   }));

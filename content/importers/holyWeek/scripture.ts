@@ -1,11 +1,11 @@
 import { CHAPTERS } from '@/lib/bible/books';
 import { formatReference } from '@/lib/bible/referenceFormat';
 import type { Reading } from '@/lib/lectionary/readings';
+import type { Period } from '@/lib/liturgy/holyWeek';
 import type { Block } from '@/lib/text/blocks';
 import { loadReadingBlocks } from '@/repository/readingBlocks';
 import { readChapterVerses } from '@/repository/verses';
 import type { PackReader } from '@/services/packReader';
-import type { Period } from '../../data/holyWeek/services';
 import { listHolyWeekTableDays } from '../lectionary/holyWeekTable';
 
 const REVELATION_BOOK = 66;

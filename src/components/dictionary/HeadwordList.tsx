@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { MessageState } from '@/components/ui/MessageState';
 import { QueryState } from '@/components/ui/QueryState';
+import { ResultList } from '@/components/ui/ResultList';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { VirtualList } from '@/components/ui/VirtualList';
 import { dictionaryStrings } from '@/constants/strings/dictionary';
 import { useDictionarySearch } from '@/hooks/dictionary/useDictionarySearch';
 import type { GlossaryId } from '@/lib/dictionary/dictionaryPack';
@@ -22,23 +19,16 @@ export function HeadwordList({ query, glossaryId, onSearchAll }: HeadwordListPro
   return (
     <QueryState query={search}>
       {({ headwords, totalCount, searchKey }) => (
-        <VirtualList
+        <ResultList
           key={searchKey}
           data={headwords}
           onEndReached={() => search.hasNextPage && search.fetchNextPage({ cancelRefetch: false })}
-          ListHeaderComponent={
-            <AppText variant="label" color="mutedText" aria-live="polite" style={{ paddingBottom: 8 }}>
-              {totalCount > 0 && dictionaryStrings.formatWordCount(totalCount)}
-            </AppText>
-          }
-          ListEmptyComponent={
-            <MessageState
-              icon={SearchX}
-              title={dictionaryStrings.noResults}
-              hint={dictionaryStrings.noResultsHint}
-              action={emptyAction}
-            />
-          }
+          caption={dictionaryStrings.formatWordCount(totalCount)}
+          emptyState={{
+            title: dictionaryStrings.noResults,
+            hint: dictionaryStrings.noResultsHint,
+            action: emptyAction,
+          }}
           renderItem={({ item }) => (
             <SummaryCard
               {...item}

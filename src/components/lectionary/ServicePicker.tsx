@@ -1,12 +1,7 @@
-import { YStack } from '@tamagui/stacks';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { Stepper } from '@/components/calendar/Stepper';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { OptionSheet } from '@/components/reader/OptionSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Sheet } from '@/components/ui/Sheet';
-import { SCREEN_MARGIN } from '@/constants/layout';
 import { lectionaryStrings } from '@/constants/strings/lectionary';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import type { ServiceId } from '@/lib/lectionary/readings';
@@ -30,11 +25,6 @@ export function ServicePicker({ date, serviceIds, serviceId, onChange }: Service
     return <SegmentedControl labels={names} value={serviceId} onChange={onChange} />;
   }
 
-  function selectService(id: ServiceId): void {
-    setIsSheetOpen(false);
-    onChange(id);
-  }
-
   const index = serviceIds.indexOf(serviceId);
   return (
     <>
@@ -53,18 +43,13 @@ export function ServicePicker({ date, serviceIds, serviceId, onChange }: Service
         choose={{ label: lectionaryStrings.chooseService, onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
-        <Sheet title={lectionaryStrings.chooseService} onClose={() => setIsSheetOpen(false)}>
-          <YStack marginHorizontal={-SCREEN_MARGIN}>
-            {serviceIds.map((id) => (
-              <ListRow
-                key={id}
-                title={names[id]}
-                trailing={id === serviceId && <Icon icon={Check} color="primary" />}
-                onPress={() => selectService(id)}
-              />
-            ))}
-          </YStack>
-        </Sheet>
+        <OptionSheet
+          title={lectionaryStrings.chooseService}
+          options={serviceIds.map((id) => ({ id, title: names[id] }))}
+          selectedId={serviceId}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

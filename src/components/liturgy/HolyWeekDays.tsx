@@ -4,22 +4,29 @@ import { AppText } from '@/components/ui/AppText';
 import { Grid, GridCell } from '@/components/ui/GridCell';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/layout';
 import { holyWeekStrings } from '@/constants/strings/liturgy';
 import { getChurchDay } from '@/lib/calendar/churchDay';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import type { HolyWeekIndex } from '@/lib/liturgy/holyWeek';
+import type { HolyWeekIndex, Period } from '@/lib/liturgy/holyWeek';
 import type { DocumentSummary } from '@/lib/liturgy/servicePacks';
 
 type HolyWeekDaysProps = {
   index: HolyWeekIndex;
   /** A date outside Holy Week selects Palm Sunday. */
   initialDate: IsoDate;
+  initialPeriod: Period;
 };
 
-export function HolyWeekDays({ index: { days, litany }, initialDate }: HolyWeekDaysProps): ReactElement {
+export function HolyWeekDays({
+  index: { days, litany },
+  initialDate,
+  initialPeriod,
+}: HolyWeekDaysProps): ReactElement {
   const navigation = useNavigation();
   const [easterOffset, setEasterOffset] = useState(getChurchDay(initialDate).easterOffset);
+  const [period, setPeriod] = useState(initialPeriod);
   const selectedDay = days.find((day) => day.easterOffset === easterOffset) ?? days[0];
 
   function renderService({ id, title }: DocumentSummary): ReactElement {
@@ -54,11 +61,14 @@ export function HolyWeekDays({ index: { days, litany }, initialDate }: HolyWeekD
           </GridCell>
         ))}
       </Grid>
-      {selectedDay.periods.map(({ title, services }) => (
-        <ListGroup key={title} title={title}>
-          {services.map(renderService)}
-        </ListGroup>
-      ))}
+      <SegmentedControl labels={holyWeekStrings.periods} value={period} onChange={setPeriod} />
+      {selectedDay.periods
+        .filter(({ id }) => id === period)
+        .map(({ title, services }) => (
+          <ListGroup key={title} title={title}>
+            {services.map(renderService)}
+          </ListGroup>
+        ))}
       <ListGroup>{renderService(litany)}</ListGroup>
     </>
   );

@@ -1,22 +1,24 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
+import { DayStepper } from '@/components/calendar/DayStepper';
 import { DocumentReader } from '@/components/reader/DocumentReader';
+import { OptionSheet } from '@/components/reader/OptionSheet';
 import { liturgyStrings } from '@/constants/strings/liturgy';
 import { usePackQuery } from '@/hooks/usePackQuery';
 import { getChurchDay } from '@/lib/calendar/churchDay';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import { resolveChoices, type SelectedOptionIds } from '@/lib/liturgy/choices';
+import { getOpeningWords, resolveChoices } from '@/lib/liturgy/choices';
 import type { ServiceId } from '@/lib/liturgy/liturgyPack';
 import { selectSeasonalOptions } from '@/lib/liturgy/seasonalTexts';
 import { loadLiturgyService } from '@/repository/liturgy';
-import { ChoiceSheet } from './ChoiceSheet';
-import { ServiceDayHeader } from './ServiceDayHeader';
+import { saveServiceChoice, useServiceChoices } from '@/store/liturgy/serviceChoices';
+import { HolyWeekBanner } from './HolyWeekBanner';
 
 type LiturgyReaderProps = { serviceId: ServiceId; date: IsoDate; onDateChange(date: IsoDate): void };
 
 export function LiturgyReader({ serviceId, date, onDateChange }: LiturgyReaderProps): ReactElement {
-  const [selectedIds, setSelectedIds] = useState<SelectedOptionIds>(() =>
-    selectSeasonalOptions(getChurchDay(date)),
-  );
+  const userChoices = useServiceChoices(serviceId, date);
+  const selectedIds = { ...selectSeasonalOptions(getChurchDay(date)), ...userChoices };
   const [openChoiceId, setOpenChoiceId] = useState<string | null>(null);
   const {
     data: parts,
@@ -35,17 +37,24 @@ export function LiturgyReader({ serviceId, date, onDateChange }: LiturgyReaderPr
       documentId={`liturgy/${serviceId}/${date}`}
       title={liturgyStrings.services[serviceId].title}
       blocks={{ data: parts && resolveChoices(parts, selectedIds), error, refetch }}
-      listHeader={<ServiceDayHeader date={date} onChange={onDateChange} />}
+      listHeader={
+        <YStack gap={8}>
+          <DayStepper date={date} onChange={onDateChange} />
+          <HolyWeekBanner date={date} />
+        </YStack>
+      }
       onChoicePress={setOpenChoiceId}
     >
       {openSlot && (
-        <ChoiceSheet
-          slot={openSlot}
+        <OptionSheet
+          title={liturgyStrings.choiceTitles[openSlot.choiceId]}
+          options={openSlot.options.map((option) => ({
+            id: option.id,
+            title: option.title,
+            subtitle: getOpeningWords(option),
+          }))}
           selectedId={selectedIds[openSlot.choiceId]}
-          onSelect={(optionId) => {
-            setSelectedIds({ ...selectedIds, [openSlot.choiceId]: optionId });
-            setOpenChoiceId(null);
-          }}
+          onSelect={(optionId) => saveServiceChoice(serviceId, date, openSlot.choiceId, optionId)}
           onClose={() => setOpenChoiceId(null)}
         />
       )}

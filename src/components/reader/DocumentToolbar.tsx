@@ -8,10 +8,10 @@ import { AppearanceControls } from '@/components/settings/AppearanceControls';
 import { Sheet } from '@/components/ui/Sheet';
 import { readerStrings } from '@/constants/strings/reader';
 import { settingsStrings } from '@/constants/strings/settings';
-import { listContents } from '@/lib/reader/contents';
+import { findCurrentEntry, listContents } from '@/lib/reader/contents';
 import type { Block } from '@/lib/text/blocks';
 import { updateReaderPreferences, useReaderPreferences } from '@/store/liturgy/readerPreferences';
-import { ContentsSheet } from './ContentsSheet';
+import { OptionSheet } from './OptionSheet';
 import { ToolbarButton } from './ToolbarButton';
 
 type DocumentToolbarProps = { blocks: Block[]; topIndex: number; onJump(blockIndex: number): void };
@@ -21,11 +21,6 @@ export function DocumentToolbar({ blocks, topIndex, onJump }: DocumentToolbarPro
   const [openSheet, setOpenSheet] = useState<'contents' | 'font' | null>(null);
   const contents = listContents(blocks);
   const hasTransliteration = blocks.some((block) => block.type === 'paragraph' && block.transliteration);
-
-  function selectHeading(blockIndex: number): void {
-    setOpenSheet(null);
-    onJump(blockIndex);
-  }
 
   return (
     <XStack borderTopWidth={1} borderColor="border">
@@ -52,10 +47,15 @@ export function DocumentToolbar({ blocks, topIndex, onJump }: DocumentToolbarPro
         onPress={() => updateReaderPreferences({ isChurchMode: !isChurchMode })}
       />
       {openSheet === 'contents' && (
-        <ContentsSheet
-          entries={contents}
-          topIndex={topIndex}
-          onSelect={selectHeading}
+        <OptionSheet
+          title={readerStrings.contents}
+          options={contents.map(({ blockIndex, title, isSubheading }) => ({
+            id: blockIndex,
+            title,
+            isIndented: isSubheading,
+          }))}
+          selectedId={findCurrentEntry(contents, topIndex)?.blockIndex}
+          onSelect={onJump}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { AppText } from '@/components/ui/AppText';
@@ -8,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { MarkedHits } from '@/components/ui/MarkedHits';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryState } from '@/components/ui/QueryState';
+import { ResultList } from '@/components/ui/ResultList';
 import { Touchable } from '@/components/ui/Touchable';
-import { VirtualList } from '@/components/ui/VirtualList';
 import { commonStrings } from '@/constants/strings/common';
 import { synaxariumStrings } from '@/constants/strings/synaxarium';
 import { usePackQuery } from '@/hooks/usePackQuery';
@@ -34,21 +33,11 @@ export function SaintSearchResults({ query }: { query: string }): ReactElement {
   return (
     <QueryState query={search}>
       {({ matches, parsedQuery }) => (
-        <VirtualList
+        <ResultList
           key={parsedQuery.phrase[0]}
           data={matches}
-          ListHeaderComponent={
-            <AppText variant="label" color="mutedText" aria-live="polite" style={{ paddingBottom: 8 }}>
-              {matches.length > 0 && synaxariumStrings.formatLifeCount(matches.length)}
-            </AppText>
-          }
-          ListEmptyComponent={
-            <MessageState
-              icon={SearchX}
-              title={synaxariumStrings.noResults}
-              hint={synaxariumStrings.noResultsHint}
-            />
-          }
+          caption={synaxariumStrings.formatLifeCount(matches.length)}
+          emptyState={{ title: synaxariumStrings.noResults, hint: synaxariumStrings.noResultsHint }}
           renderItem={({ item }) => <SaintMatchCard {...item} query={parsedQuery} />}
         />
       )}

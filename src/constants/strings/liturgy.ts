@@ -41,7 +41,11 @@ export const agpeyaStrings = {
   },
 };
 
-export const holyWeekStrings = { title: 'البصخة المقدسة', days: 'أيام أسبوع الآلام' };
+export const holyWeekStrings = {
+  title: 'البصخة المقدسة',
+  days: 'أيام أسبوع الآلام',
+  periods: { eve: 'صلوات الليلة', daytime: 'صلوات النهار' },
+};
 
 export const tasbehaStrings = {
   title: 'التسبحة',

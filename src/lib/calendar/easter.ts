@@ -1,6 +1,4 @@
-import { convertEpochDayToIsoDate, type IsoDate } from '../dates/isoDate';
 import { convertCopticDateToEpochDay, COPTIC_MONTHS } from './copticDate';
-import { isSupportedYear, MAX_YEAR, MIN_YEAR } from './dateRange';
 
 /** The Gregorian year minus the Coptic year, from January to August. */
 const YEAR_DIFFERENCE = 284;
@@ -12,12 +10,4 @@ export function computeEasterEpochDay(copticYear: number): number {
   const daysToSunday = (2 * (year % 4) + 4 * (year % 7) - daysToFullMoon + 34) % 7;
   const earliestEaster = { year: copticYear, month: COPTIC_MONTHS.baramhat, day: 26 };
   return convertCopticDateToEpochDay(earliestEaster) + daysToFullMoon + daysToSunday;
-}
-
-/** Returns the date of Orthodox Easter in the Gregorian `year`. */
-export function computeEasterDate(year: number): IsoDate {
-  if (!isSupportedYear(year)) {
-    throw new RangeError(`year must be an integer between ${MIN_YEAR} and ${MAX_YEAR}, received ${year}`);
-  }
-  return convertEpochDayToIsoDate(computeEasterEpochDay(year - YEAR_DIFFERENCE));
 }

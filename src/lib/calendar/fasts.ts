@@ -51,7 +51,7 @@ function isInApostlesFast(day: ChurchDay): boolean {
   return day.easterOffset > EASTER_OFFSETS.pentecost && countDaysUntil(day, abib, 5) > 0;
 }
 
-const isInJonahFast = matchEasterOffsets(EASTER_OFFSETS.jonahFastStart, EASTER_OFFSETS.jonahFeast - 1);
+export const isInJonahFast = matchEasterOffsets(EASTER_OFFSETS.jonahFastStart, EASTER_OFFSETS.jonahFeast - 1);
 const isInGreatFast = matchEasterOffsets(EASTER_OFFSETS.lentStart, EASTER_OFFSETS.brightSaturday);
 
 function matchWeeklyFast(weekday: number): DayPredicate {

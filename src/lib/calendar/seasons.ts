@@ -9,26 +9,22 @@ import {
 import { COPTIC_MONTHS } from './copticDate';
 
 /** A named part of the year that is not simply a fast. */
-export type Season = {
-  id: 'nayrouz' | 'nativity' | 'holyWeek' | 'holyFifty';
-  name: string;
-  occursOn: DayPredicate;
-};
+type Season = { name: string; occursOn: DayPredicate };
 
 export const isInHolyWeek = matchEasterOffsets(EASTER_OFFSETS.palmSunday, EASTER_OFFSETS.brightSaturday);
 export const isInHolyFifty = matchEasterOffsets(EASTER_OFFSETS.easter, EASTER_OFFSETS.pentecost);
 
 /** From Nativity to the Circumcision. */
-function isInNativitySeason({ coptic }: ChurchDay): boolean {
+export function isInNativitySeason({ coptic }: ChurchDay): boolean {
   if (coptic.month === COPTIC_MONTHS.kiahk) return coptic.day >= getNativityDayOfKiahk(coptic.year);
   return coptic.month === COPTIC_MONTHS.toba && coptic.day <= 6;
 }
 
 const SEASONS: Season[] = [
-  { id: 'nayrouz', name: 'أيام النيروز', occursOn: matchCopticDays(COPTIC_MONTHS.thout, 1, 16) },
-  { id: 'nativity', name: 'أيام الميلاد', occursOn: isInNativitySeason },
-  { id: 'holyWeek', name: 'أسبوع الآلام', occursOn: isInHolyWeek },
-  { id: 'holyFifty', name: 'الخماسين المقدسة', occursOn: isInHolyFifty },
+  { name: 'أيام النيروز', occursOn: matchCopticDays(COPTIC_MONTHS.thout, 1, 16) },
+  { name: 'أيام الميلاد', occursOn: isInNativitySeason },
+  { name: 'أسبوع الآلام', occursOn: isInHolyWeek },
+  { name: 'الخماسين المقدسة', occursOn: isInHolyFifty },
 ];
 
 export function findSeason(day: ChurchDay): Season | undefined {

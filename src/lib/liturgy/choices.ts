@@ -1,7 +1,7 @@
 import { type Block, getBlockText } from '../text/blocks';
 import type { ChoiceId, ChoiceOption, ChoiceSlot } from './liturgyPack';
 
-export type SelectedOptionIds = Record<ChoiceId, string>;
+type SelectedOptionIds = Record<ChoiceId, string>;
 
 const OPENING_WORD_COUNT = 9;
 

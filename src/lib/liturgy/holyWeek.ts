@@ -1,11 +1,15 @@
 import type { DocumentSummary } from './servicePacks';
 
-export type HolyWeekDay = {
+/** In the order in which they are prayed. A day's eve is the evening before it. */
+export const PERIODS = ['eve', 'daytime'] as const;
+
+export type Period = (typeof PERIODS)[number];
+
+type HolyWeekDay = {
   id: string;
   title: string;
   easterOffset: number;
-  /** The eve, which is prayed on the evening before, and then the daytime. */
-  periods: { title: string; services: DocumentSummary[] }[];
+  periods: { id: Period; title: string; services: DocumentSummary[] }[];
 };
 
 export type HolyWeekIndex = { days: HolyWeekDay[]; litany: DocumentSummary };

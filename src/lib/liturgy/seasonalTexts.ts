@@ -7,9 +7,9 @@ import {
   WEEKDAYS,
 } from '../calendar/churchDay';
 import { COPTIC_MONTHS, type CopticDate } from '../calendar/copticDate';
-import { listAnnualFasts } from '../calendar/fasts';
+import { isInJonahFast, listAnnualFasts } from '../calendar/fasts';
 import { type FeastRank, listAnnualFeasts } from '../calendar/feasts';
-import { findSeason, isInHolyFifty } from '../calendar/seasons';
+import { isInHolyFifty, isInNativitySeason } from '../calendar/seasons';
 import type { ChoiceId } from './liturgyPack';
 
 /** The first rule that matches the day names the option. */
@@ -18,7 +18,6 @@ type OptionRules = [optionId: string, occursOn: DayPredicate][];
 const { palmSunday, covenantThursday, brightSaturday, lentStart, lastFridayOfLent } = EASTER_OFFSETS;
 
 const isInLent = matchEasterOffsets(lentStart, lastFridayOfLent);
-const isInJonahFast = matchFast('jonahFast');
 const isInTheophanySeason = matchCopticDays(COPTIC_MONTHS.toba, 11, 12);
 
 const FRACTION_RULES: OptionRules = [
@@ -69,10 +68,6 @@ function selectLitany(date: CopticDate): string {
 
 function isOnOrAfter(date: CopticDate, month: number, day: number): boolean {
   return date.month > month || (date.month === month && date.day >= day);
-}
-
-function isInNativitySeason(day: ChurchDay): boolean {
-  return findSeason(day)?.id === 'nativity';
 }
 
 function matchFast(fastId: string): DayPredicate {

@@ -1,4 +1,4 @@
-import { getDefaultServiceDate } from './serviceDate';
+import { getCurrentPeriod, getDefaultServiceDate } from './serviceDate';
 
 it("opens Saturday's Vespers with the readings of Sunday", () => {
   expect(getDefaultServiceDate('vespers', new Date('2026-10-17T18:30'))).toBe('2026-10-18');
@@ -19,4 +19,12 @@ it.each([
 
 it('opens the daytime Liturgy of the Paramoun with its own readings', () => {
   expect(getDefaultServiceDate('basil', new Date('2027-01-06T11:00'))).toBe('2027-01-06');
+});
+
+it.each([
+  ['2027-04-29T19:00', 'eve'],
+  ['2027-04-30T00:30', 'eve'],
+  ['2027-04-30T12:00', 'daytime'],
+])('opens the Holy Week book at %s in the %s', (time, expected) => {
+  expect(getCurrentPeriod(new Date(time))).toBe(expected);
 });

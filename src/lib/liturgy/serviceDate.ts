@@ -1,6 +1,7 @@
 import { EASTER_OFFSETS, getChurchDay, isNativity } from '../calendar/churchDay';
 import { isTheophany } from '../calendar/feasts';
 import { addDaysToIsoDate, getLocalIsoDate, type IsoDate } from '../dates/isoDate';
+import type { Period } from './holyWeek';
 import { getCurrentHourId } from './hours';
 import type { ServiceId } from './liturgyPack';
 
@@ -8,6 +9,11 @@ import type { ServiceId } from './liturgyPack';
 export function getLiturgicalDate(instant: Date): IsoDate {
   const isEvening = ['vespers', 'compline'].includes(getCurrentHourId(instant));
   return addDaysToIsoDate(getLocalIsoDate(instant), isEvening ? 1 : 0);
+}
+
+/** An eve lasts from the hour of Vespers until Prime. */
+export function getCurrentPeriod(instant: Date): Period {
+  return ['vespers', 'compline', 'midnight'].includes(getCurrentHourId(instant)) ? 'eve' : 'daytime';
 }
 
 /**

@@ -7,6 +7,7 @@ import { FeastNewsList } from '@/components/inbox/FeastNewsList';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { DayServices } from '@/components/lectionary/DayServices';
+import { HolyWeekBanner } from '@/components/liturgy/HolyWeekBanner';
 import { DaySaints } from '@/components/synaxarium/DaySaints';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { useDateParameter } from '@/hooks/calendar/useDateParameter';
@@ -20,6 +21,7 @@ export function CalendarDayScreen({ route }: StaticScreenProps<{ date: string }>
     <ScrollScreen title={calendarStrings.dayTitle}>
       <DayStepper date={date} onChange={setDate} />
       <DayTitles date={date} />
+      <HolyWeekBanner date={date} />
       <DayObservances date={date} />
       <FeastNewsList date={date} />
       <DayServices date={date} />

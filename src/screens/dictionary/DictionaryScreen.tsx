@@ -4,8 +4,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { HeadwordList } from '@/components/dictionary/HeadwordList';
 import { ListControls } from '@/components/layout/ListControls';
 import { Screen } from '@/components/layout/Screen';
-import { Chip } from '@/components/ui/Chip';
-import { HorizontalStrip } from '@/components/ui/HorizontalStrip';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { MessageState } from '@/components/ui/MessageState';
 import { SearchField } from '@/components/ui/SearchField';
 import { commonStrings } from '@/constants/strings/common';
@@ -22,16 +21,12 @@ export function DictionaryScreen({ route }: StaticScreenProps<{ query?: string }
     <Screen title={dictionaryStrings.title}>
       <ListControls>
         <SearchField label={dictionaryStrings.search} value={query} onChangeText={setQuery} />
-        <HorizontalStrip>
-          {[undefined, ...GLOSSARY_IDS].map((option) => (
-            <Chip
-              key={option ?? 'all'}
-              label={option ? dictionaryStrings.glossaries[option] : commonStrings.all}
-              isSelected={option === glossaryId}
-              onPress={() => setGlossaryId(option)}
-            />
-          ))}
-        </HorizontalStrip>
+        <FilterChips
+          options={GLOSSARY_IDS}
+          value={glossaryId}
+          getLabel={(id) => dictionaryStrings.glossaries[id]}
+          onChange={setGlossaryId}
+        />
       </ListControls>
       {findQueryRejection(deferredQuery) === 'tooLong' ? (
         <MessageState icon={SearchX} title={commonStrings.queryRejections.tooLong} />

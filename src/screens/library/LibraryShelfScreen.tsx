@@ -1,15 +1,12 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { ListControls } from '@/components/layout/ListControls';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { Screen } from '@/components/layout/Screen';
-import { AppText } from '@/components/ui/AppText';
-import { MessageState } from '@/components/ui/MessageState';
 import { QueryState } from '@/components/ui/QueryState';
+import { ResultList } from '@/components/ui/ResultList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { VirtualList } from '@/components/ui/VirtualList';
 import { commonStrings } from '@/constants/strings/common';
 import { libraryStrings } from '@/constants/strings/library';
 import { usePackQuery } from '@/hooks/usePackQuery';
@@ -30,9 +27,7 @@ function Shelf({ shelfId }: { shelfId: ShelfId }): ReactElement {
   const itemsQuery = usePackQuery(
     ['shelfItems', shelfId, query],
     (packReader) => listShelfItems(packReader, shelfId, query),
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   );
 
   return (
@@ -42,23 +37,15 @@ function Shelf({ shelfId }: { shelfId: ShelfId }): ReactElement {
       </ListControls>
       <QueryState query={itemsQuery}>
         {(items) => (
-          <VirtualList
+          <ResultList
             key={query}
             data={items}
-            ListHeaderComponent={
-              <AppText variant="label" color="mutedText" aria-live="polite" style={{ paddingBottom: 8 }}>
-                {typedQuery !== '' && rejection
-                  ? commonStrings.queryRejections[rejection]
-                  : items.length > 0 && libraryStrings.formatItemCount(shelfId, items.length)}
-              </AppText>
+            caption={
+              typedQuery !== '' && rejection
+                ? commonStrings.queryRejections[rejection]
+                : libraryStrings.formatItemCount(shelfId, items.length)
             }
-            ListEmptyComponent={
-              <MessageState
-                icon={SearchX}
-                title={libraryStrings.noResults}
-                hint={libraryStrings.noResultsHint}
-              />
-            }
+            emptyState={{ title: libraryStrings.noResults, hint: libraryStrings.noResultsHint }}
             renderItem={({ item }) => (
               <SummaryCard
                 title={item.title}

@@ -2,12 +2,10 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { EntityList } from '@/components/entities/EntityList';
 import { ListControls } from '@/components/layout/ListControls';
 import { Screen } from '@/components/layout/Screen';
-import { Chip } from '@/components/ui/Chip';
-import { HorizontalStrip } from '@/components/ui/HorizontalStrip';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { commonStrings } from '@/constants/strings/common';
 import { entityStrings } from '@/constants/strings/entities';
 import { placeStrings } from '@/constants/strings/places';
 import { usePackQuery } from '@/hooks/usePackQuery';
@@ -18,7 +16,7 @@ import { readEntityIndex } from '@/repository/entities';
 export function PlacesScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<EntityOrder>('mostMentioned');
-  const [selectedKind, setSelectedKind] = useState<PlaceKind | null>(null);
+  const [selectedKind, setSelectedKind] = useState<PlaceKind>();
   const deferredQuery = useDeferredValue(query);
   const indexQuery = usePackQuery(['placeIndex'], (packReader) => readEntityIndex(packReader, 'places'));
   return (
@@ -26,28 +24,19 @@ export function PlacesScreen(): ReactElement {
       <ListControls>
         <SearchField label={placeStrings.search} value={query} onChangeText={setQuery} />
         {query === '' && <SegmentedControl labels={entityStrings.orders} value={order} onChange={setOrder} />}
-        <HorizontalStrip>
-          <Chip
-            label={commonStrings.all}
-            isSelected={selectedKind === null}
-            onPress={() => setSelectedKind(null)}
-          />
-          {PLACE_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              label={placeStrings.kinds[kind]}
-              isSelected={kind === selectedKind}
-              onPress={() => setSelectedKind(kind)}
-            />
-          ))}
-        </HorizontalStrip>
+        <FilterChips
+          options={PLACE_KINDS}
+          value={selectedKind}
+          getLabel={(kind) => placeStrings.kinds[kind]}
+          onChange={setSelectedKind}
+        />
       </ListControls>
       <QueryState query={indexQuery}>
         {(index) => (
           <EntityList
             key={`${order} ${selectedKind} ${deferredQuery}`}
             entities={searchEntities(index, deferredQuery, order).filter(
-              ({ kind }) => selectedKind === null || kind === selectedKind,
+              ({ kind }) => !selectedKind || kind === selectedKind,
             )}
           />
         )}
