@@ -74,3 +74,12 @@ it('marks three whole words in 1 Corinthians 13:4', async () => {
 
   expect(hits.map((hit) => text.split(' ').includes(hit.text))).toEqual([true, true, true]);
 });
+
+it.each([
+  ['شئ', '43.1.3'],
+  ['لاتخافوا', '43.6.20'],
+])('finds the standard spelling of %s', async (query, expectedId) => {
+  const { verses } = await searchVerses(packReader, { query, book: 43 });
+
+  expect(verses.map(formatPassageId)).toContain(expectedId);
+});

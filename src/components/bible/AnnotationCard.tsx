@@ -12,10 +12,13 @@ import { formatReference } from '@/lib/bible/referenceFormat';
 import { NotePreview } from './NotePreview';
 import { PassageCard } from './PassageCard';
 
+/** Keeps a card at its height while its text loads, so that the list does not mount extra cards. */
+const BLANK_LINES = '\n\n ';
+
 export function AnnotationCard({ annotation }: { annotation: Annotation }): ReactElement {
   const navigation = useNavigation();
   const passage = parsePassageIdOrThrow(annotation.ref);
-  const { data: text = '' } = usePassageText(passage);
+  const { data: text = BLANK_LINES } = usePassageText(passage);
   const deleteLabel = bibleStrings.annotations.formatDeleteLabel(formatReference(passage));
 
   return (
@@ -43,7 +46,7 @@ export function AnnotationCard({ annotation }: { annotation: Annotation }): Reac
       )}
       {'body' in annotation && (
         <NotePreview
-          note={annotation}
+          body={annotation.body}
           onPress={() => navigation.navigate('Note', { passageId: annotation.ref })}
         />
       )}

@@ -5,15 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { commonStrings } from '@/constants/strings/common';
-import type { Note } from '@/lib/bible/annotations';
 
-export function NotePreview({ note, onPress }: { note: Note; onPress(): void }): ReactElement {
+export function NotePreview({ body, onPress }: { body: string; onPress(): void }): ReactElement {
   return (
-    <Touchable label={`${commonStrings.edit}: ${note.body}`} onPress={onPress}>
+    <Touchable label={`${commonStrings.edit}: ${body}`} onPress={onPress}>
       <XStack padding={12} gap={10} borderRadius="medium" backgroundColor="sandFill">
         <Icon icon={NotebookPen} size={20} />
         <AppText variant="small" numberOfLines={4} style={{ flex: 1 }}>
-          {note.body}
+          {body}
         </AppText>
       </XStack>
     </Touchable>

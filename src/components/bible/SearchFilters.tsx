@@ -24,7 +24,7 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactE
     onChange({
       ...filters,
       book: selectedBook,
-      testament: selectedBook ? getTestament(selectedBook) : undefined,
+      testament: selectedBook ? getTestament(selectedBook) : testament,
     });
   }
 

@@ -20,7 +20,7 @@ import { useSharing } from '@/hooks/useSharing';
 import { formatPassageId, type Passage } from '@/lib/bible/passage';
 import { formatQuotation, formatReference } from '@/lib/bible/referenceFormat';
 import { HighlightPicker } from './HighlightPicker';
-import { NotePreview } from './NotePreview';
+import { VerseNotes } from './VerseNotes';
 import { VerseRangeStepper } from './VerseRangeStepper';
 import { type StudyRouteName, VerseStudyLinks } from './VerseStudyLinks';
 
@@ -82,9 +82,7 @@ export function VerseSheet({ passage, onChange, onClose }: VerseSheetProps): Rea
         <ActionButton icon={Image} label={strings.shareImage} onPress={() => openScreen('VerseImage')} />
       </ActionRow>
       <VerseStudyLinks onOpen={openScreen} />
-      {annotations.overlappingNotes.map((note) => (
-        <NotePreview key={note.id} note={note} onPress={() => openScreen('Note', note.ref)} />
-      ))}
+      <VerseNotes passage={passage} onOpen={(passageId) => openScreen('Note', passageId)} />
     </Sheet>
   );
 }

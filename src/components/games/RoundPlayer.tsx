@@ -8,7 +8,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { gameStrings } from '@/constants/strings/games';
 import { useRound } from '@/hooks/games/useRound';
 import type { GameLevels, GameMode } from '@/lib/games/game';
-import { countResponses } from '@/lib/games/round';
+import { countResponses, MATCH_BOARD_SIZE } from '@/lib/games/round';
 import { AnswerFeedback } from './AnswerFeedback';
 import { ChoiceBoard } from './ChoiceBoard';
 import { LeaveGuard } from './LeaveGuard';
@@ -44,6 +44,7 @@ export function RoundPlayer({ mode, level, levels, onPlayLevel }: RoundPlayerPro
   }
 
   const Board = BOARDS[mode];
+  const boardIndex = mode === 'match' ? Math.floor(itemIndex / MATCH_BOARD_SIZE) : itemIndex;
   const response = round.responses[itemIndex];
   const responseCount = countResponses(round);
   const feedback = response !== undefined && (
@@ -56,7 +57,7 @@ export function RoundPlayer({ mode, level, levels, onPlayLevel }: RoundPlayerPro
 
   return (
     <Screen title={title} footer={feedback}>
-      <ScrollBody key={itemIndex}>
+      <ScrollBody key={boardIndex}>
         <ProgressBar label={gameStrings.progress} fraction={responseCount / round.items.length} />
         <XStack gap={8}>
           <AppText variant="small" color="mutedText" style={{ flex: 1 }}>

@@ -66,6 +66,7 @@ export const bibleStrings = {
     placeholder: 'اكتب تأملك هنا',
     saved: 'حُفظت الملاحظة',
     draftRestored: 'هذه مسودة لم تُحفظ بعد',
+    formatDraft: (text: string): string => `مسودة: ${text}`,
     discardDraft: 'تجاهل المسودة',
     empty: 'اكتب ملاحظتك أولًا',
     tooLong: 'الملاحظة أطول من ٢٬٠٠٠ حرف',

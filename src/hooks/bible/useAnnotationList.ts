@@ -11,6 +11,13 @@ function getLastChangeTime(annotation: Annotation): string {
   return 'updatedAt' in annotation ? annotation.updatedAt : annotation.createdAt;
 }
 
+/** ISO timestamps in UTC sort as text. */
+function compareByRecency(first: Annotation, second: Annotation): number {
+  const firstTime = getLastChangeTime(first);
+  const secondTime = getLastChangeTime(second);
+  return Number(firstTime < secondTime) - Number(firstTime > secondTime);
+}
+
 /** Lists the latest first. `totalCount` ignores `query` and `color`. */
 export function useAnnotationList({ kind, query, color }: AnnotationFilters): {
   annotations: Annotation[];
@@ -29,7 +36,7 @@ export function useAnnotationList({ kind, query, color }: AnnotationFilters): {
 
   const allAnnotations = Object.values(chapters)
     .flatMap((chapter): Annotation[] => chapter[kind])
-    .sort((first, second) => Date.parse(getLastChangeTime(second)) - Date.parse(getLastChangeTime(first)));
+    .sort(compareByRecency);
   const annotations = allAnnotations
     .filter((annotation) => !color || !('color' in annotation) || annotation.color === color)
     .filter((annotation) => !matchesQuery || matchesQuery(annotation));

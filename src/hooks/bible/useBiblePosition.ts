@@ -7,7 +7,7 @@ import {
 import { biblePositionStore } from '@/store/biblePosition';
 import { useStoredValue } from '@/store/persistence';
 
-function saveBiblePosition(position: VerseLocation): void {
+export function saveBiblePosition(position: VerseLocation): void {
   biblePositionStore.setValue(formatPassageId(position));
 }
 

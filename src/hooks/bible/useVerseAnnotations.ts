@@ -12,7 +12,6 @@ type VerseAnnotations = {
   highlightColor: annotations.HighlightColor | null;
   /** The note on exactly this passage. */
   note: annotations.Note | undefined;
-  overlappingNotes: annotations.Note[];
   toggleBookmark(): void;
   setHighlight(color: annotations.HighlightColor | null): void;
   saveNote(body: string): void;
@@ -32,7 +31,6 @@ export function useVerseAnnotations(passage: Passage): VerseAnnotations {
     isBookmarked: annotations.filterOverlapping(chapter.bookmarks, passage).length > 0,
     highlightColor: new Set(colors).size === 1 ? colors[0] : null,
     note: annotations.findNote(chapter, passage),
-    overlappingNotes: annotations.filterOverlapping(chapter.notes, passage),
     toggleBookmark: () =>
       updateChapterAnnotations(passage, (current) =>
         annotations.toggleBookmark(current, passage, createEditContext()),

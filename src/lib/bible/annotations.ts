@@ -40,7 +40,7 @@ function listVerseNumbers(passage: Passage): number[] {
 }
 
 /** Both arguments belong to one chapter. */
-export function filterOverlapping<T extends Annotation>(annotations: T[], passage: Passage): T[] {
+export function filterOverlapping<T extends { ref: string }>(annotations: T[], passage: Passage): T[] {
   const verses = new Set(listVerseNumbers(passage));
   return annotations.filter(({ ref }) =>
     listVerseNumbers(parsePassageIdOrThrow(ref)).some((verse) => verses.has(verse)),

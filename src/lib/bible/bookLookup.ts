@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../search/normalization';
 import { BOOK_NAMES } from './bookNames';
-import { BOOK_ORDER } from './books';
+import { BOOK_ORDER, isEpistle } from './books';
 
 /** A book name split into its number (0 when it has none) and its remaining letters. */
 type BookKey = { ordinal: number; stem: string };
@@ -32,12 +32,17 @@ function listBooksWithKey(isMatch: (key: BookKey) => boolean): number[] {
 /** Returns the book with this name or abbreviation, or else every book whose name starts with it. */
 export function findBooksByName(name: string): number[] {
   const { ordinal, stem } = parseBookKey(name);
-  const exactBooks = listBooksWithKey((key) => key.ordinal === ordinal && key.stem === stem);
+  const isEpistleName = normalizeSearchText(name).includes('رساله');
+  function listMatches(isMatch: (key: BookKey) => boolean): number[] {
+    return listBooksWithKey(isMatch).filter((book) => !isEpistleName || isEpistle(book));
+  }
+
+  const exactBooks = listMatches((key) => key.ordinal === ordinal && key.stem === stem);
   if (exactBooks.length > 0 || stem.length < MIN_PREFIX_LENGTH) return exactBooks;
 
-  const prefixBooks = listBooksWithKey((key) => key.ordinal === ordinal && key.stem.startsWith(stem));
+  const prefixBooks = listMatches((key) => key.ordinal === ordinal && key.stem.startsWith(stem));
   if (prefixBooks.length > 0 || ordinal > 0) return prefixBooks;
-  return listBooksWithKey((key) => key.stem.startsWith(stem));
+  return listMatches((key) => key.stem.startsWith(stem));
 }
 
 /** Returns the books whose name contains `text`, for filtering a list while the user types. */

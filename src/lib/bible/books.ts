@@ -49,6 +49,10 @@ export function getTestament(book: number): Testament {
   return book >= 40 && book <= 66 ? 'new' : 'old';
 }
 
+export function isEpistle(book: number): boolean {
+  return book >= 45 && book <= 65;
+}
+
 /** Returns the index in `CHAPTERS`. */
 export function getChapterIndex({ book, chapter }: ChapterLocation): number {
   assertChapterExists(book, chapter);

@@ -71,3 +71,15 @@ it.each([
 ])('names the reason why %s is no passage', (text, expected) => {
   expect(analyzeReference(text)).toEqual(expected);
 });
+
+it.each(['يو 3: 16، 17', 'يو 3:16,17', 'يو ٣: ١٦ و ١٧', 'يو ٣٫١٦-١٧'])('reads %s as two verses', (text) => {
+  expect(parseReference(text)).toEqual({ book: 43, chapter: 3, verse: 16, endVerse: 17 });
+});
+
+it('ignores a separator at the end of a half-typed reference', () => {
+  expect(parseReference('يو 3:')).toEqual({ book: 43, chapter: 3 });
+});
+
+it('does not read an epistle of John as his Gospel', () => {
+  expect(analyzeReference('رسالة يوحنا 4:8')).toEqual({ status: 'ambiguousBook', books: [62, 63, 64] });
+});

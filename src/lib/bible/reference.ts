@@ -13,8 +13,11 @@ export type ReferenceAnalysis =
   { status: 'valid'; passage: Passage } | { status: 'notReference' } | ReferenceProblem;
 
 const MAX_REFERENCE_LENGTH = 200;
-const LOCATION = String.raw`\d+(?:[ :.,،/]+\d+)?`;
+const LOCATION = String.raw`\d+(?:[ :.,،٫/]+\d+)?`;
 const REFERENCE_PATTERN = new RegExp(String.raw`^([1-3]?\D+)(${LOCATION})(?: ?[-‐–—−] ?(${LOCATION}))?$`);
+
+/** A list of verses, as in `3: 16، 17`, opens the range from its first to its last. */
+const VERSE_LIST_PATTERN = /(: ?\d+)(?: ?[,،و] ?(\d+))+$/;
 
 /** A single-line field joins a pasted quotation and its reference into one line. */
 const TRAILING_CITATION_PATTERN = /\(([^()\p{L}]*\p{L}[^()]*)\)$/u;
@@ -50,7 +53,8 @@ function cleanReferenceText(text: string): string {
   return removeDiacritics(cleanArabicText(textWithHyphens))
     .replace(/(ال)?([اأإ]صحاح|[اآأ]ي(ات|[ةه]))(?=\s*\d)/g, ' ')
     .replace(/[\s()[\]«»"]+/g, ' ')
-    .replace(/^ |[ .،]+$/g, '');
+    .replace(/^ |[ .،:-]+$/g, '')
+    .replace(VERSE_LIST_PATTERN, '$1-$2');
 }
 
 function extractNumbers(text: string): number[] {

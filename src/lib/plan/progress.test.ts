@@ -29,3 +29,9 @@ it('lists missed days without today', () => {
 it('stays below 100% while a day is unread', () => {
   expect(getStatusOnDayFive(Array.from({ length: 364 }, (_, index) => index + 1)).percentage).toBe(99);
 });
+
+it('ends the streak after the last day has passed', () => {
+  expect(getPlanStatus({ startDate: '2025-01-01', doneDays: [364, 365] }, '2027-01-01').streakDayCount).toBe(
+    0,
+  );
+});

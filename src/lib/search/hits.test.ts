@@ -15,3 +15,9 @@ it('marks the word after a vocative particle that the query joined', () => {
     isHit: true,
   });
 });
+
+it('marks the second word of a split spelling only after its particle', () => {
+  const hits = splitTextByHits('يا رب ويهرب', parseSearchQuery('يارب')).filter(({ isHit }) => isHit);
+
+  expect(hits.map(({ text }) => text)).toEqual(['رب']);
+});

@@ -1,10 +1,16 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  type StaticScreenProps,
+  useNavigationState,
+} from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ChapterReader } from '@/components/bible/ChapterReader';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
-import { getFirstVerse, parsePassageId, type Passage } from '@/lib/bible/passage';
+import { saveBiblePosition } from '@/hooks/bible/useBiblePosition';
+import { getChapterIndex } from '@/lib/bible/books';
+import { getFirstVerse, parsePassageId, type Passage, type VerseLocation } from '@/lib/bible/passage';
 
-/** The reader as the target of a jump. It leaves the saved reading position unchanged. */
+/** The reader as the target of a jump. */
 export function PassageScreen({ route }: StaticScreenProps<{ passageId: string }>): ReactElement {
   const passage = parsePassageId(route.params.passageId);
   return passage ? <PassageReader key={route.params.passageId} passage={passage} /> : <NotFoundScreen />;
@@ -12,10 +18,21 @@ export function PassageScreen({ route }: StaticScreenProps<{ passageId: string }
 
 function PassageReader({ passage }: { passage: Passage }): ReactElement {
   const [position, setPosition] = useState(getFirstVerse(passage));
+  const isOverBibleTab = useNavigationState(
+    ({ routes }) => getFocusedRouteNameFromRoute(routes[0]) === 'Bible',
+  );
+
+  /** Reading on into another chapter moves the saved position, unless Back must return to it. */
+  function changePosition(newPosition: VerseLocation): void {
+    setPosition(newPosition);
+    if (!isOverBibleTab && getChapterIndex(newPosition) !== getChapterIndex(passage))
+      saveBiblePosition(newPosition);
+  }
+
   return (
     <ChapterReader
       position={position}
-      onPositionChange={setPosition}
+      onPositionChange={changePosition}
       markedPassage={passage.verse ? passage : undefined}
     />
   );

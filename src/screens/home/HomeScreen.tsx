@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { ContinueListeningRow } from '@/components/audio/ContinueListeningRow';
 import { CopticDateCard } from '@/components/calendar/CopticDateCard';
 import { NextFeastCard } from '@/components/calendar/NextFeastCard';
 import { SaintsStrip } from '@/components/calendar/SaintsStrip';
@@ -9,6 +10,7 @@ import { DailyVerseCard } from '@/components/home/DailyVerseCard';
 import { InboxButton } from '@/components/home/InboxButton';
 import { SectionTiles } from '@/components/home/SectionTiles';
 import { FeastNewsList } from '@/components/inbox/FeastNewsList';
+import { DeferredContent } from '@/components/layout/DeferredContent';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { CurrentHourButton } from '@/components/liturgy/CurrentHourButton';
 import { PlanRow } from '@/components/plan/PlanRow';
@@ -48,12 +50,15 @@ export function HomeScreen(): ReactElement {
         <ContinueReadingRow />
         <PlanRow />
       </ListGroup>
-      <SaintsStrip />
-      <NextFeastCard />
-      <FeastNewsList />
-      <SectionTiles title={homeStrings.groups.study} sections={STUDY_SECTIONS} />
-      <SectionTiles title={homeStrings.groups.church} sections={CHURCH_SECTIONS} />
-      <SectionTiles title={homeStrings.groups.daily} sections={DAILY_SECTIONS} />
+      <ContinueListeningRow />
+      <DeferredContent>
+        <SaintsStrip />
+        <NextFeastCard />
+        <FeastNewsList />
+        <SectionTiles title={homeStrings.groups.study} sections={STUDY_SECTIONS} />
+        <SectionTiles title={homeStrings.groups.church} sections={CHURCH_SECTIONS} />
+        <SectionTiles title={homeStrings.groups.daily} sections={DAILY_SECTIONS} />
+      </DeferredContent>
     </ScrollScreen>
   );
 }

@@ -53,6 +53,17 @@ it.each([
   expect([...storage.rows.values()]).toContain(unreadableText);
 });
 
+it('starts, and keeps an unreadable row, when the disk is too full to move it', async () => {
+  await storage.setItem('g1/notes/a', '{');
+  jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+  await restartApp();
+
+  notes.setEntry('a', 'جديد');
+  await flushWrites();
+
+  expect(storage.rows.get('g1/notes/a')).toBe('{');
+});
+
 it('reports unreadable rows', async () => {
   await storage.setItem('g1/notes/a', '{');
 

@@ -16,6 +16,9 @@ let storage: GenerationStorage;
 let loadedStores: PersistedStore[] = [];
 let lastTask: Promise<unknown> = Promise.resolve();
 
+/** Unreadable rows that are still under their own keys. Nothing is written until they are moved. */
+let rowsToQuarantine: Row[] = [];
+
 /** The latest unwritten text of each row. Null stands for a removal. */
 const pendingWrites = new Map<string, string | null>();
 
@@ -60,10 +63,15 @@ export function loadStores(keyValueStorage: KeyValueStorage, stores: PersistedSt
     pendingWrites.clear();
 
     const rows = await storage.readRows();
-    const unreadableRows = stores.flatMap((store) => loadStore(store, rows));
-    await storage.quarantineRows(unreadableRows);
-    storageStatusStore.setState({ hasFailedWrite: false, unreadableCount: unreadableRows.length });
+    rowsToQuarantine = stores.flatMap((store) => loadStore(store, rows));
+    storageStatusStore.setState({ hasFailedWrite: false, unreadableCount: rowsToQuarantine.length });
+    void flushWrites();
   });
+}
+
+async function quarantineUnreadableRows(): Promise<void> {
+  await storage.quarantineRows(rowsToQuarantine);
+  rowsToQuarantine = [];
 }
 
 /** An undefined `data` removes the entry. */
@@ -77,6 +85,7 @@ export function scheduleWrite(store: PersistedStore, entryKey: string, data: unk
 export function flushWrites(): Promise<void> {
   return enqueueTask(async () => {
     try {
+      await quarantineUnreadableRows();
       for (const [key, text] of [...pendingWrites]) {
         await storage.writeRow(key, text);
         if (pendingWrites.get(key) === text) pendingWrites.delete(key);
@@ -96,6 +105,7 @@ export function replaceStoreEntries(replacements: Map<PersistedStore, Entries>):
       const entries = replacements.get(store) ?? store.state.getState();
       return Object.entries(entries).map(([entryKey, data]) => createRow(store, entryKey, data));
     });
+    await quarantineUnreadableRows();
     await storage.replaceRows(rows);
 
     for (const [store, entries] of replacements) {
