@@ -15,6 +15,7 @@ import packVersions from './packVersions.json';
 
 const MANIFEST_FILE_NAME = 'manifest.json';
 const FINGERPRINT_FILE_NAME = '.fingerprint';
+const RELEASE_MARK_FILE_NAME = '.release';
 
 export function readPackManifest(directory: string): PackManifest {
   const manifestPath = path.join(directory, MANIFEST_FILE_NAME);
@@ -37,6 +38,11 @@ export function isPackUpToDate(directory: string, packName: PackName, fingerprin
   return hasAllFiles && readFileSync(fingerprintPath, 'utf8') === fingerprint;
 }
 
+/** `metro.config.js` refuses a native release without this mark, and `writePack` removes it. */
+export function markReleaseDirectory(directory: string): void {
+  writeFileSync(path.join(directory, RELEASE_MARK_FILE_NAME), '');
+}
+
 export function writePack(
   directory: string,
   packName: PackName,
@@ -44,6 +50,7 @@ export function writePack(
   fingerprint: string,
 ): void {
   const packDirectory = path.join(directory, packName);
+  rmSync(path.join(directory, RELEASE_MARK_FILE_NAME), { force: true });
   rmSync(packDirectory, { recursive: true, force: true });
   mkdirSync(packDirectory, { recursive: true });
 

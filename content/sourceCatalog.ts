@@ -23,7 +23,13 @@ export type ContentSource = z.infer<typeof sourceSchema>;
 
 export type SourceCatalog = Record<string, ContentSource>;
 
-export const SOURCE_CATALOG: SourceCatalog = z.record(z.string(), sourceSchema).parse(sourcesJson);
+function parseSourceCatalog(json: unknown): SourceCatalog {
+  const { data, error } = z.record(z.string(), sourceSchema).safeParse(json);
+  if (error) throw new Error(`content/sources.json is invalid:\n${z.prettifyError(error)}`);
+  return data;
+}
+
+export const SOURCE_CATALOG = parseSourceCatalog(sourcesJson);
 
 /** Returns the ids that a release leaves out. Throws while a source that needs permission has no decision. */
 export function listReleaseExclusions(catalog: SourceCatalog): string[] {

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { markReleaseDirectory } from '../content/packDirectory';
 import { PACKS_DIRECTORY } from '../content/paths';
 import { runCommand } from '../content/runCommand';
 import { buildReleasePacks } from './publishing/releasePacks';
@@ -12,10 +13,8 @@ const SETTING_NAMES = [
 
 runCommand(async () => {
   await buildReleasePacks(PACKS_DIRECTORY);
+  markReleaseDirectory(PACKS_DIRECTORY);
   execFileSync('npx', ['expo', 'prebuild', '--clean', '--no-install'], { stdio: 'inherit' });
-  console.log(
-    'Compile android/ and ios/ before "npm run dev" or "npm run content:build", which rebuild excluded packs.',
-  );
 
   if (existsSync('.env')) process.loadEnvFile();
   const missingNames = SETTING_NAMES.filter((name) => !(name in process.env));

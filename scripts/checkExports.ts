@@ -28,6 +28,11 @@ function checkExport(platform: string): void {
   if (forbiddenSources.length > 0)
     throw new Error(`${platform} bundle contains ${forbiddenSources.join(', ')}`);
 
+  // With a second copy, Auth and Firestore register in an app that the code does not use, and fail at run time.
+  const firebaseAppSources = sources.filter((source) => source.includes('/@firebase/app/'));
+  if (firebaseAppSources.length !== 1)
+    throw new Error(`${platform} bundle must have one @firebase/app, found ${firebaseAppSources.join(', ')}`);
+
   const packPaths = assets
     .filter(({ ext }) => ext === 'pack')
     .map((asset) => path.join(OUTPUT_DIRECTORY, asset.path));

@@ -4,11 +4,10 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryState } from '@/components/ui/QueryState';
-import { VirtualList } from '@/components/ui/VirtualList';
+import { ResultList } from '@/components/ui/ResultList';
 import { bibleStrings } from '@/constants/strings/bible';
 import { commonStrings } from '@/constants/strings/common';
 import { useOpenPassage } from '@/hooks/bible/useOpenPassage';
@@ -74,18 +73,12 @@ function VerseResults({ query, filters }: SearchResultsProps): ReactElement {
   return (
     <QueryState query={search}>
       {({ verses, totalCount, parsedQuery, searchKey }) => (
-        <VirtualList
+        <ResultList
           key={searchKey}
           data={verses}
           onEndReached={() => search.hasNextPage && search.fetchNextPage({ cancelRefetch: false })}
-          ListHeaderComponent={
-            <AppText variant="label" color="mutedText" aria-live="polite" style={{ paddingBottom: 8 }}>
-              {totalCount > 0 && bibleStrings.formatVerseCount(totalCount)}
-            </AppText>
-          }
-          ListEmptyComponent={
-            <MessageState icon={SearchX} title={strings.noResults} hint={strings.noResultsHint} />
-          }
+          caption={bibleStrings.formatVerseCount(totalCount)}
+          emptyState={{ title: strings.noResults, hint: strings.noResultsHint }}
           renderItem={({ item }) => (
             <PassageCard
               passage={item}

@@ -18,6 +18,7 @@ import { hideSheetUnderlays } from '@/components/layout/SheetUnderlay';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { hideToast } from '@/store/toast';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -61,6 +62,7 @@ export function Sheet({
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modalRef.current?.dismiss();

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { backupStrings } from '@/constants/strings/backup';
@@ -7,6 +6,7 @@ import { createPassphraseFormSchema, type PassphraseForm } from '@/lib/backup/pa
 import { useServices } from '@/providers/ServicesProvider';
 import { encryptBackup } from '@/services/media/backupEncryption';
 import { createSnapshot, serializeSnapshot } from '@/store/backup/snapshot';
+import { createFormResolver } from '../createFormResolver';
 
 type Outcome = { tone: 'success' | 'error'; message: string };
 
@@ -18,7 +18,7 @@ type BackupCreation = {
 };
 
 const strings = backupStrings.create;
-const resolver = zodResolver(createPassphraseFormSchema(strings.problems));
+const resolver = createFormResolver(createPassphraseFormSchema(strings.problems));
 
 export function useBackupCreation(): BackupCreation {
   const { cryptography, documentExchange, passphraseHintStorage } = useServices();

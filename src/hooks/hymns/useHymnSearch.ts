@@ -7,7 +7,7 @@ import { hymnFavoritesStore } from '@/store/hymns/favorites';
 import { useStoredValue } from '@/store/persistence';
 import { usePackQuery } from '../usePackQuery';
 
-export type HymnScope = HymnCategory | 'all' | 'favorites';
+export type HymnScope = HymnCategory | 'favorites';
 
 /** `searchKey` identifies the search, because its result stays on screen until the next one is ready. */
 type HymnSearchResult = {
@@ -18,12 +18,12 @@ type HymnSearchResult = {
 };
 
 /** A query that is too short to search lists the whole scope. */
-export function useHymnSearch(typedQuery: string, scope: HymnScope): UseQueryResult<HymnSearchResult> {
+export function useHymnSearch(typedQuery: string, scope?: HymnScope): UseQueryResult<HymnSearchResult> {
   const favoriteIds = useStoredValue(hymnFavoritesStore);
   const query = findQueryRejection(typedQuery) ? undefined : typedQuery;
   const filters: HymnFilters = {
     query,
-    category: scope === 'all' || scope === 'favorites' ? undefined : scope,
+    category: scope === 'favorites' ? undefined : scope,
     hymnIds: scope === 'favorites' ? favoriteIds : undefined,
   };
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type Control, type DefaultValues, useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 import type { Failure } from '@/lib/network/failures';
 import { type Draft, draftsStore, getDraftKey } from '@/store/network/drafts';
 import { useUid } from '@/store/network/session';
+import { createFormResolver } from '../createFormResolver';
 import { type MemberClients, useServerAction } from './useServerAction';
 
 export type FormStatus = {
@@ -47,7 +47,7 @@ export function useServerForm<Values extends Draft['values'], Output>({
   const [failure, setFailure] = useState<Failure | null>(null);
 
   const { control, handleSubmit, reset, getValues, subscribe } = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: { ...initialValues, ...restoredDraft?.values } as DefaultValues<Values>,
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -9,6 +8,7 @@ import type { ReminderSettings } from '@/lib/reminders/reminder';
 import { reminderFormSchema, type ReminderFormValues } from '@/lib/reminders/reminderForm';
 import { remindersStore } from '@/store/reminders/reminders';
 import { showToast } from '@/store/toast';
+import { createFormResolver } from '../createFormResolver';
 import { useSaveReminder } from './useSaveReminder';
 
 export type ReminderFormControl = Control<ReminderFormValues, unknown, ReminderSettings>;
@@ -32,7 +32,7 @@ export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?
   const [isFinished, setIsFinished] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(reminderFormSchema),
+    resolver: createFormResolver(reminderFormSchema),
     defaultValues,
   });
 

@@ -13,7 +13,7 @@ export type HymnCorpora = { titles: SearchCorpus; fullTexts: SearchCorpus };
 
 export const HYMN_CATALOG_FILE_NAME = 'catalog';
 export const HYMN_CORPORA_FILE_NAME = 'search';
-export const HYMNS_PER_FILE = 80;
+export const HYMNS_PER_FILE = 140;
 
 export function getHymnFileName(hymnIndex: number): string {
   return `hymns_${Math.floor(hymnIndex / HYMNS_PER_FILE)}`;

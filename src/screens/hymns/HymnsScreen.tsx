@@ -5,8 +5,7 @@ import { HymnRow } from '@/components/hymns/HymnRow';
 import { ListControls } from '@/components/layout/ListControls';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
-import { HorizontalStrip } from '@/components/ui/HorizontalStrip';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -17,12 +16,12 @@ import { type HymnScope, useHymnSearch } from '@/hooks/hymns/useHymnSearch';
 import { HYMN_CATEGORIES } from '@/lib/hymns/categories';
 import { findQueryRejection } from '@/lib/search/query';
 
-const SCOPES: HymnScope[] = ['all', 'favorites', ...HYMN_CATEGORIES];
-const SCOPE_LABELS = { all: commonStrings.all, favorites: hymnStrings.favorites, ...hymnStrings.categories };
+const SCOPES: HymnScope[] = ['favorites', ...HYMN_CATEGORIES];
+const SCOPE_LABELS = { favorites: hymnStrings.favorites, ...hymnStrings.categories };
 
 export function HymnsScreen(): ReactElement {
   const [query, setQuery] = useState('');
-  const [scope, setScope] = useState<HymnScope>('all');
+  const [scope, setScope] = useState<HymnScope>();
   const search = useHymnSearch(useDeferredValue(query), scope);
   const rejection = query === '' ? null : findQueryRejection(query);
 
@@ -37,16 +36,12 @@ export function HymnsScreen(): ReactElement {
     <Screen title={hymnStrings.title}>
       <ListControls>
         <SearchField label={hymnStrings.search} value={query} onChangeText={setQuery} />
-        <HorizontalStrip>
-          {SCOPES.map((option) => (
-            <Chip
-              key={option}
-              label={SCOPE_LABELS[option]}
-              isSelected={option === scope}
-              onPress={() => setScope(option)}
-            />
-          ))}
-        </HorizontalStrip>
+        <FilterChips
+          options={SCOPES}
+          value={scope}
+          getLabel={(option) => SCOPE_LABELS[option]}
+          onChange={setScope}
+        />
       </ListControls>
       <QueryState query={search}>
         {({ catalog, indexes, parsedQuery, searchKey }) => (
