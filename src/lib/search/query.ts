@@ -1,7 +1,7 @@
 import { normalizeSearchText } from './normalization';
 
-export const MIN_QUERY_LETTER_COUNT = 2;
-export const MAX_QUERY_LENGTH = 1000;
+const MIN_QUERY_LETTER_COUNT = 2;
+const MAX_QUERY_LENGTH = 1000;
 
 export type QueryRejection = 'tooShort' | 'tooLong';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MIN_FONT_SIZE = 14;
 export const MAX_FONT_SIZE = 36;
 
-export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
+const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 
 export const settingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
