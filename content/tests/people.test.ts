@@ -1,5 +1,5 @@
 import { searchEntities } from '@/lib/entities/entitySearch';
-import { readEntityIndex } from '@/repository/entities';
+import { readSearchableEntities } from '@/repository/entities';
 import { readPerson } from '@/repository/people';
 import { packReader } from './builtPacks';
 
@@ -10,7 +10,7 @@ let index;
 let people;
 
 beforeAll(async () => {
-  index = await readEntityIndex(packReader, 'people');
+  index = await readSearchableEntities(packReader, 'people');
   people = await Promise.all(index.entities.map(({ id }) => readPerson(packReader, id)));
 });
 

@@ -4,7 +4,7 @@ import { MAP_THEMES, projectCoordinates } from '@/lib/places/baseMaps';
 import { getInitialCamera, getViewOffset } from '@/lib/places/camera';
 import { layOutLabels, PIN_HEIGHT } from '@/lib/places/labelLayout';
 import { getBlockText } from '@/lib/text/blocks';
-import { readEntityIndex } from '@/repository/entities';
+import { readSearchableEntities } from '@/repository/entities';
 import { readMapImage, readMappedPlace } from '@/repository/places';
 import { packReader } from './builtPacks';
 
@@ -75,5 +75,5 @@ it.each([
   ['بيت لحم', 'Bethlehem'],
   ['روما', 'Rome'],
 ])('finds «%s» first', async (query, expectedId) => {
-  expect(searchEntities(await readEntityIndex(packReader, 'places'), query)[0].id).toBe(expectedId);
+  expect(searchEntities(await readSearchableEntities(packReader, 'places'), query)[0].id).toBe(expectedId);
 });

@@ -1,8 +1,10 @@
 import { formatPassageId, listVerseLocations, type Passage } from '@/lib/bible/passage';
 import {
   ENTITY_INDEX_FILE_NAME,
+  ENTITY_SEARCH_FILE_NAME,
   type EntityDetail,
   type EntityIndexFile,
+  type EntitySearchFile,
   type EntityPackName,
   type EntitySummary,
   getDetailFileName,
@@ -24,6 +26,23 @@ export function readEntityIndex<Name extends EntityPackName>(
   packName: Name,
 ): Promise<EntityIndexFile<Summaries[Name]>> {
   return packReader.readJson(packName, ENTITY_INDEX_FILE_NAME);
+}
+
+export function readEntitySearchFile(
+  packReader: PackReader,
+  packName: EntityPackName,
+): Promise<EntitySearchFile> {
+  return packReader.readJson(packName, ENTITY_SEARCH_FILE_NAME);
+}
+
+/** Returns the input of `searchEntities`. */
+export async function readSearchableEntities<Name extends EntityPackName>(
+  packReader: PackReader,
+  packName: Name,
+): Promise<EntityIndexFile<Summaries[Name]> & EntitySearchFile> {
+  const index = await readEntityIndex(packReader, packName);
+  const searchFile = await readEntitySearchFile(packReader, packName);
+  return { ...index, ...searchFile };
 }
 
 /** Returns null for an unknown id. */

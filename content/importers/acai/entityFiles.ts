@@ -1,8 +1,10 @@
 import { formatPassageId } from '@/lib/bible/passage';
 import {
   ENTITY_INDEX_FILE_NAME,
+  ENTITY_SEARCH_FILE_NAME,
   type EntityDetail,
   type EntityIndexFile,
+  type EntitySearchFile,
   getDetailFileName,
   MENTION_FILE_NAME,
   type MentionFile,
@@ -32,14 +34,13 @@ export function buildEntityFiles(
   );
   return {
     [ENTITY_INDEX_FILE_NAME]: buildIndexFile(entities),
+    [ENTITY_SEARCH_FILE_NAME]: buildSearchFile(entities),
     [MENTION_FILE_NAME]: buildMentionFile(entities),
     ...buildDetailFiles(context, entities),
   };
 }
 
 function buildIndexFile(entities: PackEntity[]): EntityIndexFile {
-  const normalizedNames = entities.map(({ name }) => normalizeSearchText(name));
-  const collator = new Intl.Collator('ar');
   return {
     entities: entities.map(({ id, name, qualifier, verses, summaryFields }) => ({
       id,
@@ -48,6 +49,13 @@ function buildIndexFile(entities: PackEntity[]): EntityIndexFile {
       verseCount: verses.length,
       ...summaryFields,
     })),
+  };
+}
+
+function buildSearchFile(entities: PackEntity[]): EntitySearchFile {
+  const normalizedNames = entities.map(({ name }) => normalizeSearchText(name));
+  const collator = new Intl.Collator('ar');
+  return {
     normalizedNames,
     alphabeticalIndexes: [...entities.keys()].sort((first, second) =>
       collator.compare(normalizedNames[first], normalizedNames[second]),

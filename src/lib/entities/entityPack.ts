@@ -24,9 +24,13 @@ export type EntityDetail = {
 export type EntityIndexFile<Summary extends EntitySummary = EntitySummary> = {
   /** The most mentioned first. */
   entities: Summary[];
+};
+
+/** Only the screens that list every entity read it. */
+export type EntitySearchFile = {
   /** The name of each entity as search compares it, so that ranking normalizes nothing on the phone. */
   normalizedNames: string[];
-  /** The indexes of `entities`, ordered by name. */
+  /** The indexes of the entities, ordered by name. */
   alphabeticalIndexes: number[];
   /** One document per entity: its name, qualifier and other names. */
   corpus: SearchCorpus;
@@ -36,6 +40,7 @@ export type EntityIndexFile<Summary extends EntitySummary = EntitySummary> = {
 export type MentionFile = Partial<Record<string, number[]>>;
 
 export const ENTITY_INDEX_FILE_NAME = 'index';
+export const ENTITY_SEARCH_FILE_NAME = 'search';
 export const MENTION_FILE_NAME = 'mentions';
 
 const DETAIL_FILE_COUNT = 48;

@@ -1,12 +1,12 @@
 import { searchCorpus } from '../search/corpus';
 import { findQueryRejection, parseSearchQuery } from '../search/query';
-import type { EntityIndexFile, EntitySummary } from './entityPack';
+import type { EntityIndexFile, EntitySearchFile, EntitySummary } from './entityPack';
 
 export type EntityOrder = 'mostMentioned' | 'alphabetical';
 
 /** Returns the matches of `query`, best first, or every entity in `order` while the query is too short. */
 export function searchEntities<Summary extends EntitySummary>(
-  { entities, normalizedNames, alphabeticalIndexes, corpus }: EntityIndexFile<Summary>,
+  { entities, normalizedNames, alphabeticalIndexes, corpus }: EntityIndexFile<Summary> & EntitySearchFile,
   query: string,
   order: EntityOrder = 'mostMentioned',
 ): Summary[] {

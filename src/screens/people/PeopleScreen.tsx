@@ -9,13 +9,15 @@ import { entityStrings } from '@/constants/strings/entities';
 import { peopleStrings } from '@/constants/strings/people';
 import { usePackQuery } from '@/hooks/usePackQuery';
 import { type EntityOrder, searchEntities } from '@/lib/entities/entitySearch';
-import { readEntityIndex } from '@/repository/entities';
+import { readSearchableEntities } from '@/repository/entities';
 
 export function PeopleScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<EntityOrder>('mostMentioned');
   const deferredQuery = useDeferredValue(query);
-  const indexQuery = usePackQuery(['peopleIndex'], (packReader) => readEntityIndex(packReader, 'people'));
+  const indexQuery = usePackQuery(['peopleIndex'], (packReader) =>
+    readSearchableEntities(packReader, 'people'),
+  );
   return (
     <Screen title={peopleStrings.title}>
       <ListControls>

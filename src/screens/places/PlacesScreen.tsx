@@ -11,14 +11,16 @@ import { placeStrings } from '@/constants/strings/places';
 import { usePackQuery } from '@/hooks/usePackQuery';
 import { type EntityOrder, searchEntities } from '@/lib/entities/entitySearch';
 import { PLACE_KINDS, type PlaceKind } from '@/lib/places/place';
-import { readEntityIndex } from '@/repository/entities';
+import { readSearchableEntities } from '@/repository/entities';
 
 export function PlacesScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<EntityOrder>('mostMentioned');
   const [selectedKind, setSelectedKind] = useState<PlaceKind>();
   const deferredQuery = useDeferredValue(query);
-  const indexQuery = usePackQuery(['placeIndex'], (packReader) => readEntityIndex(packReader, 'places'));
+  const indexQuery = usePackQuery(['placeIndex'], (packReader) =>
+    readSearchableEntities(packReader, 'places'),
+  );
   return (
     <Screen title={placeStrings.title}>
       <ListControls>
