@@ -31,6 +31,7 @@ export function AnnotationsScreen(): ReactElement {
       <VirtualList
         key={kind}
         data={annotations}
+        drawDistance={100}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <AnnotationCard annotation={item} />}
