@@ -28,6 +28,7 @@ import {
   readRequest,
   setRateLimitUses,
 } from './support/database';
+import { retryEmulatorLockErrors } from './support/transactionRetry';
 
 /** Runs the function in this process, because the emulator would run the calls in sequence. */
 function runCallable(callable, { uid }, data, ipAddress = '192.0.2.1') {
@@ -49,6 +50,7 @@ let users;
 let author;
 
 beforeAll(async () => {
+  retryEmulatorLockErrors();
   users = await createUsers(50);
 });
 
