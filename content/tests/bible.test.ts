@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { removeDiacritics } from '@/lib/search/normalization';
-import { readBookFile, readChapterVerses } from '@/repository/verses';
+import { readBookChapters, readChapterVerses } from '@/repository/verses';
 import { getSourceDirectory } from '../sourceDirectory';
 import { packReader } from './builtPacks';
 
@@ -29,7 +29,7 @@ function readSourceVerses() {
 it('has each of the 31,104 verses exactly as in its source', async () => {
   let equalCount = 0;
   for (const { book, chapter, verse, text } of readSourceVerses()) {
-    const { title, verses } = (await readBookFile(packReader, book))[chapter - 1];
+    const { title, verses } = (await readBookChapters(packReader, book))[chapter - 1];
     const packText = title && verse === 1 ? `${title} ${verses[0]}` : verses[verse - 1];
     if (packText === text.replace(';', '')) equalCount++;
   }
@@ -38,7 +38,7 @@ it('has each of the 31,104 verses exactly as in its source', async () => {
 });
 
 it('separates the titles of 116 psalms', async () => {
-  const psalms = await readBookFile(packReader, 19);
+  const psalms = await readBookChapters(packReader, 19);
 
   expect(psalms.filter(({ title }) => title)).toHaveLength(116);
 });

@@ -61,7 +61,7 @@ describe('deleting an account', () => {
     ]);
     await waitUntil(async () => expect((await readRequest(friendRequestId)).reactionCounts['🙏']).toBe(1));
 
-    await user.call('deleteAccount', {});
+    await user.callFunction('deleteAccount', {});
     // Follows go in the cascade's last step.
     await waitUntilEmpty(`users/${user.uid}/follows`);
   });
@@ -114,9 +114,9 @@ describe('deleting an account', () => {
   });
 
   it('refuses a post with its unexpired token', () =>
-    expectRefusal(user.call('createPrayerRequest', buildRequestInput()), 'signInRequired'));
+    expectRefusal(user.callFunction('createPrayerRequest', buildRequestInput()), 'signInRequired'));
 
   it('accepts a retry', async () => {
-    await expect(user.call('deleteAccount', {})).resolves.toBeNull();
+    await expect(user.callFunction('deleteAccount', {})).resolves.toBeNull();
   });
 });

@@ -37,17 +37,17 @@ let circle;
 let requestIds;
 
 async function postAnonymously(circleId) {
-  const { requestId } = await author.call(
+  const { requestId } = await author.callFunction(
     'createPrayerRequest',
     buildRequestInput({ anonymous: true, circleId }),
   );
-  await author.call('addComment', buildReplyInput(requestId));
-  await author.call('addRequestUpdate', buildReplyInput(requestId));
-  await author.call('editPrayerRequest', { requestId, title: 'عنوان جديد', body: 'نص جديد' });
-  await author.call('setRequestAnswered', { requestId, isAnswered: true });
+  await author.callFunction('addComment', buildReplyInput(requestId));
+  await author.callFunction('addRequestUpdate', buildReplyInput(requestId));
+  await author.callFunction('editPrayerRequest', { requestId, title: 'عنوان جديد', body: 'نص جديد' });
+  await author.callFunction('setRequestAnswered', { requestId, isAnswered: true });
   await setReaction(author, requestId, '🙏');
   await followRequest(author, requestId);
-  await readers.member.call('reportContent', { requestId, commentId: null, reason: 'other' });
+  await readers.member.callFunction('reportContent', { requestId, commentId: null, reason: 'other' });
   return requestId;
 }
 
@@ -138,7 +138,7 @@ it("records no activity in the author's membership", async () => {
 
 it("names another member's comment on an anonymous request", async () => {
   const requestId = await insertRequest(author, { anonymous: true });
-  const { commentId } = await readers.member.call('addComment', buildReplyInput(requestId));
+  const { commentId } = await readers.member.callFunction('addComment', buildReplyInput(requestId));
 
   expect(await readDocument(`prayerRequests/${requestId}/comments/${commentId}`)).toMatchObject({
     authorUid: readers.member.uid,
@@ -148,7 +148,7 @@ it("names another member's comment on an anonymous request", async () => {
 
 it('lets an anonymous author delete their own comment', async () => {
   const requestId = await insertRequest(author, { anonymous: true, comments: [[author, 'تعليق']] });
-  await author.call('deleteComment', { requestId, commentId: 'comment-0' });
+  await author.callFunction('deleteComment', { requestId, commentId: 'comment-0' });
 
   expect(await readRequest(requestId)).toMatchObject({ commentCount: 0 });
 });
@@ -157,7 +157,10 @@ it('does not reveal the author to an owner who removes them', async () => {
   const otherCircle = await insertCircle([readers.owner, readers.member]);
   const requestId = await insertRequest(readers.member, { anonymous: true, circle: otherCircle });
   const requestBeforeRemoval = await readRequest(requestId);
-  await readers.owner.call('removeCircleMember', { circleId: otherCircle.id, memberUid: readers.member.uid });
+  await readers.owner.callFunction('removeCircleMember', {
+    circleId: otherCircle.id,
+    memberUid: readers.member.uid,
+  });
 
   expect(await readRequest(requestId)).toEqual(requestBeforeRemoval);
 });

@@ -76,13 +76,13 @@ describe.each(Object.entries(ALLOWED_ROLES))('%s', (name, allowedRoles) => {
   });
 
   it('refuses a guest', async () => {
-    await expectRefusal(createGuest().call(name, await insertTargets(users, name)), 'signInRequired');
+    await expectRefusal(createGuest().callFunction(name, await insertTargets(users, name)), 'signInRequired');
   });
 
   it.each(SIGNED_IN_ROLES.map((role) => [role, allowedRoles.includes(role) ? 'success' : refusalReason]))(
     'answers the %s with %s',
     async (role, expectedOutcome) => {
-      const outcome = await users[role].call(name, await insertTargets(users, name)).then(
+      const outcome = await users[role].callFunction(name, await insertTargets(users, name)).then(
         () => 'success',
         (error) => error.details?.reason ?? error,
       );
@@ -105,9 +105,11 @@ it.each([
   const input = await insertTargets(users, name);
 
   for (const id of [input[parameterName], 'missing']) {
-    await expect(users.nonMember.call(name, { ...input, [parameterName]: id })).rejects.toMatchObject({
-      code: 'functions/not-found',
-      message: expect.stringContaining(`${parameterName} "${id}" does not exist or is not accessible`),
-    });
+    await expect(users.nonMember.callFunction(name, { ...input, [parameterName]: id })).rejects.toMatchObject(
+      {
+        code: 'functions/not-found',
+        message: expect.stringContaining(`${parameterName} "${id}" does not exist or is not accessible`),
+      },
+    );
   }
 });

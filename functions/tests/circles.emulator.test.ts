@@ -24,30 +24,30 @@ async function readRoles(circleId) {
 }
 
 it('makes the creator the owner and only member', async () => {
-  const { circleId } = await owner.call('createCircle', buildCircleInput());
+  const { circleId } = await owner.callFunction('createCircle', buildCircleInput());
 
   expect(await readDocument(`circles/${circleId}`)).toMatchObject({ ownerUid: owner.uid, memberCount: 1 });
   expect(await readRoles(circleId)).toEqual({ [owner.uid]: 'owner' });
 });
 
 it('gives a new circle a code of six characters from A-Z and 2-9', async () => {
-  const { inviteCode } = await owner.call('createCircle', buildCircleInput());
+  const { inviteCode } = await owner.callFunction('createCircle', buildCircleInput());
 
   expect(inviteCode).toMatch(/^[A-Z2-9]{6}$/);
 });
 
 it('acceptance 8: a code admits until the owner regenerates it', async () => {
-  const { circleId, inviteCode } = await owner.call('createCircle', buildCircleInput());
-  await member.call('joinCircleByCode', { inviteCode });
-  await owner.call('regenerateInviteCode', { circleId });
+  const { circleId, inviteCode } = await owner.callFunction('createCircle', buildCircleInput());
+  await member.callFunction('joinCircleByCode', { inviteCode });
+  await owner.callFunction('regenerateInviteCode', { circleId });
 
-  await expectRefusal(nonMember.call('joinCircleByCode', { inviteCode }), 'unknownInviteCode');
+  await expectRefusal(nonMember.callFunction('joinCircleByCode', { inviteCode }), 'unknownInviteCode');
   expect(await readRoles(circleId)).toEqual({ [owner.uid]: 'owner', [member.uid]: 'member' });
 });
 
 it('acceptance 9: a public circle admits without a code', async () => {
   const circle = await insertCircle([owner], 'public');
-  await nonMember.call('joinPublicCircle', { circleId: circle.id });
+  await nonMember.callFunction('joinPublicCircle', { circleId: circle.id });
 
   expect(await readRoles(circle.id)).toEqual({ [owner.uid]: 'owner', [nonMember.uid]: 'member' });
 });
@@ -56,12 +56,12 @@ it('admits with a pasted invitation', async () => {
   const circle = await insertCircle([owner]);
   const inviteCode = `انضم إلينا: ${buildInviteLink(circle.inviteCode)}`;
 
-  expect(await nonMember.call('joinCircleByCode', { inviteCode })).toEqual({ circleId: circle.id });
+  expect(await nonMember.callFunction('joinCircleByCode', { inviteCode })).toEqual({ circleId: circle.id });
 });
 
 it('keeps the role and the count when the owner enters their own code', async () => {
   const { id, inviteCode } = await insertCircle([owner]);
-  await owner.call('joinCircleByCode', { inviteCode });
+  await owner.callFunction('joinCircleByCode', { inviteCode });
 
   expect(await readRoles(id)).toEqual({ [owner.uid]: 'owner' });
   expect(await readDocument(`circles/${id}`)).toMatchObject({ memberCount: 1 });
@@ -70,23 +70,26 @@ it('keeps the role and the count when the owner enters their own code', async ()
 it('refuses even the right code after the tenth wrong guess', async () => {
   const { inviteCode } = await insertCircle([owner]);
   await setRateLimitUses('inviteGuessesPerUser', nonMember.uid, 9);
-  await expectRefusal(nonMember.call('joinCircleByCode', { inviteCode: 'ZZZZZZ' }), 'unknownInviteCode');
+  await expectRefusal(
+    nonMember.callFunction('joinCircleByCode', { inviteCode: 'ZZZZZZ' }),
+    'unknownInviteCode',
+  );
 
-  await expectRefusal(nonMember.call('joinCircleByCode', { inviteCode }), 'rateLimited');
+  await expectRefusal(nonMember.callFunction('joinCircleByCode', { inviteCode }), 'rateLimited');
 });
 
 it('counts a repeated leave once', async () => {
   const circle = await insertCircle([owner, member]);
-  await member.call('leaveCircle', { circleId: circle.id });
-  await member.call('leaveCircle', { circleId: circle.id });
+  await member.callFunction('leaveCircle', { circleId: circle.id });
+  await member.callFunction('leaveCircle', { circleId: circle.id });
 
   expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ memberCount: 1 });
 });
 
 it('lets the owner leave after a transfer', async () => {
   const circle = await insertCircle([owner, member]);
-  await owner.call('transferCircleOwnership', { circleId: circle.id, memberUid: member.uid });
-  await owner.call('leaveCircle', { circleId: circle.id });
+  await owner.callFunction('transferCircleOwnership', { circleId: circle.id, memberUid: member.uid });
+  await owner.callFunction('leaveCircle', { circleId: circle.id });
 
   expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ ownerUid: member.uid, memberCount: 1 });
   expect(await readRoles(circle.id)).toEqual({ [member.uid]: 'owner' });
@@ -95,19 +98,19 @@ it('lets the owner leave after a transfer', async () => {
 it('refuses a transfer to a non-member', async () => {
   const input = { circleId: (await insertCircle([owner])).id, memberUid: nonMember.uid };
 
-  await expectRefusal(owner.call('transferCircleOwnership', input), 'notFound');
+  await expectRefusal(owner.callFunction('transferCircleOwnership', input), 'notFound');
 });
 
 it('refuses to remove the owner', async () => {
   const input = { circleId: (await insertCircle([owner])).id, memberUid: owner.uid };
 
-  await expectRefusal(owner.call('removeCircleMember', input), 'ownerCannotLeave');
+  await expectRefusal(owner.callFunction('removeCircleMember', input), 'ownerCannotLeave');
 });
 
 describe('a removed member', () => {
   async function removeMemberFromNewCircle(visibility) {
     const circle = await insertCircle([owner, member], visibility);
-    await owner.call('removeCircleMember', { circleId: circle.id, memberUid: member.uid });
+    await owner.callFunction('removeCircleMember', { circleId: circle.id, memberUid: member.uid });
     return circle;
   }
 
@@ -122,19 +125,22 @@ describe('a removed member', () => {
   it('cannot return with the code that they know', async () => {
     const { inviteCode } = await removeMemberFromNewCircle('private');
 
-    await expectRefusal(member.call('joinCircleByCode', { inviteCode }), 'removedFromCircle');
+    await expectRefusal(member.callFunction('joinCircleByCode', { inviteCode }), 'removedFromCircle');
   });
 
   it('cannot rejoin a public circle directly', async () => {
     const circle = await removeMemberFromNewCircle('public');
 
-    await expectRefusal(member.call('joinPublicCircle', { circleId: circle.id }), 'removedFromCircle');
+    await expectRefusal(
+      member.callFunction('joinPublicCircle', { circleId: circle.id }),
+      'removedFromCircle',
+    );
   });
 
   it('returns with a newer code', async () => {
     const circle = await removeMemberFromNewCircle('private');
-    const { inviteCode } = await owner.call('regenerateInviteCode', { circleId: circle.id });
-    await member.call('joinCircleByCode', { inviteCode });
+    const { inviteCode } = await owner.callFunction('regenerateInviteCode', { circleId: circle.id });
+    await member.callFunction('joinCircleByCode', { inviteCode });
 
     expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ memberCount: 2 });
   });
@@ -143,7 +149,7 @@ describe('a removed member', () => {
 it('leaves nothing of a deleted circle', async () => {
   const circle = await insertCircle([owner, member]);
   const requestId = await insertRequest(member, { circle, comments: [[owner, 'تعليق']] });
-  await owner.call('deleteCircle', { circleId: circle.id });
+  await owner.callFunction('deleteCircle', { circleId: circle.id });
 
   await waitUntilEmpty('circles', { ownerUid: owner.uid });
   await waitUntilEmpty(`circles/${circle.id}/members`);

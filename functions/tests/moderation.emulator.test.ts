@@ -11,11 +11,12 @@ beforeAll(async () => {
 });
 
 async function fileReports(users, requestId, commentId = null) {
-  for (const user of users) await user.call('reportContent', { requestId, commentId, reason: 'offensive' });
+  for (const user of users)
+    await user.callFunction('reportContent', { requestId, commentId, reason: 'offensive' });
 }
 
 function resolveReports(decision, requestId, commentId = null) {
-  return editor.call('resolveReports', { requestId, commentId, decision });
+  return editor.callFunction('resolveReports', { requestId, commentId, decision });
 }
 
 it.each([
@@ -47,7 +48,7 @@ it('does not hide a request for the reports of its comment', async () => {
 it('keeps the reported text after an edit', async () => {
   const requestId = await insertRequest(author, { body: 'النص الأول' });
   await fileReports([reporters[0]], requestId);
-  await author.call('editPrayerRequest', { requestId, title: 'عنوان', body: 'نص آخر' });
+  await author.callFunction('editPrayerRequest', { requestId, title: 'عنوان', body: 'نص آخر' });
 
   expect(await findDocuments('reports', { requestId })).toMatchObject([{ body: 'النص الأول' }]);
 });

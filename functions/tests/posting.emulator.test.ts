@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 async function postRequest(overrides = {}) {
-  return (await author.call('createPrayerRequest', buildRequestInput(overrides))).requestId;
+  return (await author.callFunction('createPrayerRequest', buildRequestInput(overrides))).requestId;
 }
 
 describe('posting', () => {
@@ -82,7 +82,7 @@ describe('the limit of 5 posts in 24 hours', () => {
 
   it('counts a deleted post', async () => {
     await setRateLimitUses('requestsPerUser', author.uid, 4);
-    await author.call('deletePrayerRequest', { requestId: await postRequest() });
+    await author.callFunction('deletePrayerRequest', { requestId: await postRequest() });
 
     await expectRefusal(postRequest(), 'postLimitReached');
   });

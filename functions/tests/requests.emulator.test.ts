@@ -29,7 +29,7 @@ describe('the author', () => {
   it('edits the text, but not the anonymity or the circle', async () => {
     const circle = await insertCircle([author]);
     const requestId = await insertRequest(author, { anonymous: true, circle });
-    await author.call('editPrayerRequest', buildRequestInput({ requestId, title: 'عنوان جديد' }));
+    await author.callFunction('editPrayerRequest', buildRequestInput({ requestId, title: 'عنوان جديد' }));
 
     expect(await readRequest(requestId)).toMatchObject({
       title: 'عنوان جديد',
@@ -43,14 +43,14 @@ describe('the author', () => {
     [false, 'open'],
   ])('sets isAnswered to %s', async (isAnswered, status) => {
     const requestId = await insertRequest(author, { isAnswered: !isAnswered });
-    await author.call('setRequestAnswered', { requestId, isAnswered });
+    await author.callFunction('setRequestAnswered', { requestId, isAnswered });
 
     expect(await readRequest(requestId)).toMatchObject({ status });
   });
 
   it('advances lastUpdateAt with an update', async () => {
     const requestId = await insertRequest(author);
-    const { updateId } = await author.call('addRequestUpdate', buildReplyInput(requestId));
+    const { updateId } = await author.callFunction('addRequestUpdate', buildReplyInput(requestId));
     const { createdAt } = await readDocument(`prayerRequests/${requestId}/updates/${updateId}`);
 
     expect(await readRequest(requestId)).toMatchObject({ lastUpdateAt: createdAt });
@@ -65,20 +65,20 @@ describe('the author', () => {
         const requestId = await insertRequest(author);
         await database.doc(`prayerRequests/${requestId}`).update({ status: 'hidden' });
 
-        await expectRefusal(author.call(name, buildInput(requestId)), 'notFound');
+        await expectRefusal(author.callFunction(name, buildInput(requestId)), 'notFound');
       });
 
       it('is refused after leaving the private circle', async () => {
         const requestId = await insertRequest(author, { circle: await insertCircle([reader]) });
 
-        await expectRefusal(author.call(name, buildInput(requestId)), 'notFound');
+        await expectRefusal(author.callFunction(name, buildInput(requestId)), 'notFound');
       });
     },
   );
 
   it('deletes the request after leaving its private circle', async () => {
     const requestId = await insertRequest(author, { circle: await insertCircle([reader]) });
-    await author.call('deletePrayerRequest', { requestId });
+    await author.callFunction('deletePrayerRequest', { requestId });
 
     expect(await readRequest(requestId)).toBeUndefined();
   });
@@ -86,9 +86,9 @@ describe('the author', () => {
 
 it('counts added and deleted comments', async () => {
   const requestId = await insertRequest(author);
-  const { commentId } = await reader.call('addComment', buildReplyInput(requestId));
-  await reader.call('addComment', buildReplyInput(requestId));
-  await reader.call('deleteComment', { requestId, commentId });
+  const { commentId } = await reader.callFunction('addComment', buildReplyInput(requestId));
+  await reader.callFunction('addComment', buildReplyInput(requestId));
+  await reader.callFunction('deleteComment', { requestId, commentId });
 
   expect(await readRequest(requestId)).toMatchObject({ commentCount: 1 });
 });
@@ -130,7 +130,7 @@ it('leaves nothing of a deleted request with 1,200 comments', async () => {
   await followRequest(reader, requestId);
   expect((await findDocuments(`prayerRequests/${requestId}/comments`)).length).toBe(1200);
 
-  await author.call('deletePrayerRequest', { requestId });
+  await author.callFunction('deletePrayerRequest', { requestId });
 
   const requestRef = database.doc(`prayerRequests/${requestId}`);
   await waitUntil(async () => expect((await requestRef.listCollections()).map(({ id }) => id)).toEqual([]));

@@ -26,7 +26,7 @@ async function obtainAuthorizationCode(typedEmail = email) {
 }
 
 function exchangeCode(authorizationCode, codeVerifier = CODE_VERIFIER) {
-  return createGuest().call('exchangeAuthorizationCode', { authorizationCode, codeVerifier });
+  return createGuest().callFunction('exchangeAuthorizationCode', { authorizationCode, codeVerifier });
 }
 
 async function signIn(typedEmail = email) {

@@ -28,7 +28,7 @@ export async function readChapters(
   return locations.map(({ chapter }, index) => files[fileNames[index]][chapter]);
 }
 
-export function readBookFile(packReader: PackReader, book: number): Promise<BibleChapter[]> {
+export function readBookChapters(packReader: PackReader, book: number): Promise<BibleChapter[]> {
   const locations = CHAPTERS.filter((location) => location.book === book);
   return readChapters(packReader, locations);
 }

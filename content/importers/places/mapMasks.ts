@@ -36,7 +36,11 @@ export async function renderMapMasks(
     return image.resize(width, height, { fit: 'fill' }).extractChannel(0).raw().toBuffer();
   }
 
-  async function rasterize(content: string, channel: 'red' | 'alpha', density?: number): Promise<Buffer> {
+  async function rasterizeLayer(
+    content: string,
+    channel: 'red' | 'alpha',
+    density?: number,
+  ): Promise<Buffer> {
     const { data, info } = await sharp(createSvg(canvas, content), { density })
       .extractChannel(channel)
       .raw()
@@ -44,7 +48,7 @@ export async function renderMapMasks(
     return readMask(sharp(data, { raw: info }));
   }
 
-  const landMask = await rasterize(
+  const landMask = await rasterizeLayer(
     `<path fill="currentColor" fill-rule="evenodd" stroke="none" d="${canvas.formatPath(land)}${formatLines(canvas, lakes)}"/>`,
     'alpha',
   );
@@ -55,9 +59,9 @@ export async function renderMapMasks(
     land: landMask,
     shoreline: await readMask(landImage.clone().blur(1.5)),
     shallows: await readMask(landImage.clone().blur(14)),
-    rivers: await rasterize(`<path stroke-width="3.5" d="${formatLines(canvas, rivers)}"/>`, 'alpha'),
-    vegetation: await rasterize(drawVegetation(canvas, rivers), 'alpha', SOFT_LAYER_DENSITY),
-    illumination: await rasterize(drawHillShading(canvas), 'red', SOFT_LAYER_DENSITY),
+    rivers: await rasterizeLayer(`<path stroke-width="3.5" d="${formatLines(canvas, rivers)}"/>`, 'alpha'),
+    vegetation: await rasterizeLayer(drawVegetation(canvas, rivers), 'alpha', SOFT_LAYER_DENSITY),
+    illumination: await rasterizeLayer(drawHillShading(canvas), 'red', SOFT_LAYER_DENSITY),
   };
 }
 

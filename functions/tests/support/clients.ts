@@ -32,10 +32,10 @@ export function createGuest() {
   connectFirestoreEmulator(firestore, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
 
-  async function call<Name extends CallableName>(name: Name, input: object) {
+  async function callFunction<Name extends CallableName>(name: Name, input: object) {
     return (await httpsCallable<object, CallableOutput<Name>>(functions, name)(input)).data;
   }
-  return { auth, firestore, call };
+  return { auth, firestore, callFunction };
 }
 
 export async function createUser(displayName?: string) {

@@ -61,7 +61,7 @@ export function useLiveQuery<T>(
     gcTime: isPersisted ? Infinity : undefined,
   });
 
-  const subscribe = useEffectEvent((firestore: Firestore) => {
+  const subscribeToSource = useEffectEvent((firestore: Firestore) => {
     const source = createSource(firestore, uid);
     if (!source) return undefined;
     return subscribeWithRetry(source, {
@@ -82,7 +82,7 @@ export function useLiveQuery<T>(
 
   useEffect(() => {
     if (!firebase || !isOnline || !isFocused) return;
-    const unsubscribe = subscribe(firebase.firestore);
+    const unsubscribe = subscribeToSource(firebase.firestore);
     return () => {
       unsubscribe?.();
       setInterruption(null);

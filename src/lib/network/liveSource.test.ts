@@ -1,7 +1,7 @@
 import { createFakeLiveSource } from '../../../dev/fakes/network/fakeLiveSource';
 import { combineSources, switchSource } from './liveSource';
 
-function observe(source) {
+function observeSource(source) {
   const values = [];
   const unsubscribe = source({ onData: (data) => values.push(data), onStale() {}, onError() {} });
   return { values, unsubscribe };
@@ -10,7 +10,7 @@ function observe(source) {
 describe('combineSources', () => {
   it('waits for every source', () => {
     const [first, second] = [createFakeLiveSource(), createFakeLiveSource()];
-    const { values } = observe(combineSources([first.source, second.source]));
+    const { values } = observeSource(combineSources([first.source, second.source]));
 
     second.emitData('b');
     first.emitData('a');
@@ -19,7 +19,7 @@ describe('combineSources', () => {
   });
 
   it('delivers an empty list for no sources', () => {
-    expect(observe(combineSources([])).values).toEqual([[]]);
+    expect(observeSource(combineSources([])).values).toEqual([[]]);
   });
 });
 
@@ -27,7 +27,7 @@ describe('switchSource', () => {
   function observeSwitch() {
     const outer = createFakeLiveSource();
     const inner = { a: createFakeLiveSource(), b: createFakeLiveSource() };
-    return { outer, inner, ...observe(switchSource(outer.source, (name) => inner[name].source)) };
+    return { outer, inner, ...observeSource(switchSource(outer.source, (name) => inner[name].source)) };
   }
 
   it('follows only the latest inner source', () => {

@@ -1,7 +1,7 @@
 import { createFakeLiveSource } from '../../../dev/fakes/network/fakeLiveSource';
 import { subscribeWithRetry } from './subscribeWithRetry';
 
-function subscribe() {
+function subscribeToFakeSource() {
   jest.useFakeTimers();
   const fake = createFakeLiveSource();
   const observer = { onData: jest.fn(), onTimeout: jest.fn(), onError: jest.fn() };
@@ -9,7 +9,7 @@ function subscribe() {
 }
 
 it('subscribes again after an error', async () => {
-  const { fake, observer } = subscribe();
+  const { fake, observer } = subscribeToFakeSource();
 
   fake.emitError(new Error('dropped'));
   await jest.advanceTimersByTimeAsync(1000);
@@ -19,7 +19,7 @@ it('subscribes again after an error', async () => {
 });
 
 it('doubles the delay after a second error', async () => {
-  const { fake } = subscribe();
+  const { fake } = subscribeToFakeSource();
   fake.emitError(new Error('dropped'));
   await jest.advanceTimersByTimeAsync(1000);
 
@@ -32,7 +32,7 @@ it('doubles the delay after a second error', async () => {
 });
 
 it('cancels a pending retry on unsubscribe', async () => {
-  const { fake, unsubscribe } = subscribe();
+  const { fake, unsubscribe } = subscribeToFakeSource();
   fake.emitError(new Error('dropped'));
 
   unsubscribe();
@@ -42,7 +42,7 @@ it('cancels a pending retry on unsubscribe', async () => {
 });
 
 it('delivers nothing after unsubscribe', () => {
-  const { fake, observer, unsubscribe } = subscribe();
+  const { fake, observer, unsubscribe } = subscribeToFakeSource();
 
   unsubscribe();
   fake.emitData('late');
@@ -51,7 +51,7 @@ it('delivers nothing after unsubscribe', () => {
 });
 
 it('times out when the server never answers', () => {
-  const { observer } = subscribe();
+  const { observer } = subscribeToFakeSource();
 
   jest.advanceTimersByTime(10_000);
 
@@ -59,7 +59,7 @@ it('times out when the server never answers', () => {
 });
 
 it('times out when confirmed data stays stale', () => {
-  const { fake, observer } = subscribe();
+  const { fake, observer } = subscribeToFakeSource();
   fake.emitData('first');
 
   fake.emitStale();
@@ -69,7 +69,7 @@ it('times out when confirmed data stays stale', () => {
 });
 
 it('does not time out on a short interruption', () => {
-  const { fake, observer } = subscribe();
+  const { fake, observer } = subscribeToFakeSource();
 
   fake.emitStale();
   fake.emitData('fresh');

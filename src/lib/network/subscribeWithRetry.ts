@@ -17,9 +17,9 @@ type Timer = ReturnType<typeof setTimeout>;
 export function subscribeWithRetry<T>(source: LiveSource<T>, observer: RetryObserver<T>): Unsubscribe {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: Timer | undefined;
-  let unsubscribe = subscribe();
+  let unsubscribe = subscribeToSource();
 
-  function subscribe(): Unsubscribe {
+  function subscribeToSource(): Unsubscribe {
     return subscribeWithTimeout(source, {
       ...observer,
       onData(data) {
@@ -28,7 +28,7 @@ export function subscribeWithRetry<T>(source: LiveSource<T>, observer: RetryObse
       },
       onError(error) {
         unsubscribe();
-        retryTimer = setTimeout(() => (unsubscribe = subscribe()), retryDelayMs);
+        retryTimer = setTimeout(() => (unsubscribe = subscribeToSource()), retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
         observer.onError(error);
       },

@@ -56,7 +56,7 @@ export function createAudioPlayer(listener: AudioPlayerListener): AudioPlayer {
     return player;
   }
 
-  function play(): void {
+  function startPlayback(): void {
     if (!activePlayer) return;
     activePlayer.playbackRate = speed;
     activePlayer.play();
@@ -75,9 +75,9 @@ export function createAudioPlayer(listener: AudioPlayerListener): AudioPlayer {
       });
       if (player !== activePlayer) return;
       player.currentTime = source.startSec;
-      play();
+      startPlayback();
     },
-    play,
+    play: startPlayback,
     pause: () => activePlayer?.pause(),
     seekTo(positionSec) {
       if (activePlayer) activePlayer.currentTime = positionSec;
