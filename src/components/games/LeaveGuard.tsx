@@ -1,20 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { gameStrings } from '@/constants/strings/games';
+import { useLeavePrompt } from '@/hooks/useLeavePrompt';
 
 /** While mounted, asks before the screen is closed. */
-export function LeaveGuard(): ReactElement | null {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
-  if (!blockedAction) return null;
-
-  return (
-    <ConfirmSheet
-      {...gameStrings.leave}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
+export function LeaveGuard(): ReactElement | undefined {
+  const prompt = useLeavePrompt(true);
+  return prompt && <ConfirmSheet {...gameStrings.leave} {...prompt} />;
 }

@@ -1,4 +1,4 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { type Control, type FieldErrors, useForm } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { reminderFormSchema, type ReminderFormValues } from '@/lib/reminders/rem
 import { remindersStore } from '@/store/reminders/reminders';
 import { showToast } from '@/store/toast';
 import { createFormResolver } from '../createFormResolver';
+import { type LeavePrompt, useLeavePrompt } from '../useLeavePrompt';
 import { useSaveReminder } from './useSaveReminder';
 
 export type ReminderFormControl = Control<ReminderFormValues, unknown, ReminderSettings>;
@@ -18,7 +19,7 @@ type ReminderEditor = {
   /** Why the last save was refused, if the phone has no room for the reminder. */
   refusal?: string;
   /** Present while the user is asked about leaving with unsaved changes. */
-  discardPrompt?: { onConfirm(): void; onClose(): void };
+  discardPrompt?: LeavePrompt;
   submitForm(): void;
   deleteReminder(): void;
 };
@@ -30,13 +31,12 @@ export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?
   // The id is fixed before the first save, so that a double tap stores one reminder.
   const [id] = useState(() => reminderId ?? randomUUID());
   const [isFinished, setIsFinished] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: createFormResolver(reminderFormSchema),
     defaultValues,
   });
 
-  usePreventRemove(formState.isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  const discardPrompt = useLeavePrompt(formState.isDirty && !isFinished);
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
@@ -51,13 +51,7 @@ export function useReminderEditor(defaultValues: ReminderFormValues, reminderId?
   return {
     control,
     refusal: formState.errors.root?.message,
-    discardPrompt: blockedAction && {
-      onConfirm() {
-        setBlockedAction(undefined);
-        navigation.dispatch(blockedAction);
-      },
-      onClose: () => setBlockedAction(undefined),
-    },
+    discardPrompt,
     submitForm: handleSubmit(saveSettings, reportFirstError),
     deleteReminder() {
       const settings = remindersStore.getEntry(id);

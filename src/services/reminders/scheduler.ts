@@ -1,4 +1,5 @@
 import type { ScheduledNotification } from '@/lib/reminders/notification';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { Notifications } from './notifications';
 
 export type Scheduler = {
@@ -12,7 +13,7 @@ export type Scheduler = {
 
 export function createScheduler(notifications: Notifications): Scheduler {
   const fingerprintsById = new Map<string, string>();
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   async function applyPlan(plan: ScheduledNotification[], revision: number): Promise<void> {
     const scheduledIds = new Set(await notifications.listScheduledIds());
@@ -35,11 +36,7 @@ export function createScheduler(notifications: Notifications): Scheduler {
 
   return {
     // Plans are applied one at a time, so that an older plan never overwrites a newer one.
-    applyPlan(plan, revision) {
-      const result = lastTask.then(() => applyPlan(plan, revision));
-      lastTask = Promise.allSettled([result]);
-      return result;
-    },
+    applyPlan: (plan, revision) => enqueueTask(() => applyPlan(plan, revision)),
   };
 }
 

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { type GenerationStorage, openGenerationStorage, type Row } from './generationStorage';
 import { createStoredValue, parseStoredValue, type StoreDefinition } from './storedValue';
@@ -14,7 +15,6 @@ export const storageStatusStore = createStore(() => ({ hasFailedWrite: false, un
 
 let storage: GenerationStorage;
 let loadedStores: PersistedStore[] = [];
-let lastTask: Promise<unknown> = Promise.resolve();
 
 /** Unreadable rows that are still under their own keys. Nothing is written until they are moved. */
 let rowsToQuarantine: Row[] = [];
@@ -23,11 +23,7 @@ let rowsToQuarantine: Row[] = [];
 const pendingWrites = new Map<string, string | null>();
 
 /** Runs storage tasks one at a time, so that a write never overtakes an earlier one or a restore. */
-function enqueueTask(task: () => Promise<void>): Promise<void> {
-  const result = lastTask.then(task);
-  lastTask = Promise.allSettled([result]);
-  return result;
-}
+const enqueueTask = createSerialQueue();
 
 function createRow({ definition }: PersistedStore, entryKey: string, data: unknown): Row {
   return [`${definition.name}/${entryKey}`, JSON.stringify(createStoredValue(definition, data))];
